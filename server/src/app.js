@@ -1,0 +1,40 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { buildValidator } from './buildValidator.js';
+import authentication from './plugins/authentication.js';
+import errors from './plugins/errors.js';
+import openApi from './plugins/openApi.js';
+import rateLimit from './plugins/rateLimit.js';
+import realtime from './plugins/realtime.js';
+import siteAccess from './plugins/siteAccess.js';
+
+const BODY_LIMIT_BYTES = 16 * 1024;
+
+/**
+ * @param context Every outside dependency:
+ * `{ settings, logger, getNow, pool, devicePublisher, identityProvider }`.
+ */
+export async function buildApp(context) {
+    const app = Fastify({
+        loggerInstance: context.logger,
+        bodyLimit: BODY_LIMIT_BYTES,
+        schemaController: { compilersFactory: { buildValidator } },
+    });
+    app.decorate('context', context);
+
+    await app.register(helmet);
+    await app.register(errors);
+    await app.register(openApi);
+    await app.register(authentication);
+    await app.register(rateLimit);
+    await app.register(siteAccess);
+    await app.register(realtime);
+    await app.register(autoload, {
+        dir: fileURLToPath(new URL('.', import.meta.url)),
+        matchFilter: /[rR]outes\.js$/,
+        dirNameRoutePrefix: false,
+    });
+    return app;
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { queryRow } from '../database/query.js';
+import { updateDevice } from '../devices/siteDevices.js';
+import { emitToSite } from '../realtime/messages.js';
+import { addMilliseconds, getEarlierInstant, SECOND_MS } from '../time.js';
+import { serializeCommand } from './serializeCommand.js';
+import { settleCommand } from './settleCommand.js';
+
+export const COMMAND_TIMEOUT_MS = 30 * SECOND_MS;
+// Shorter than the timeout, so a device cannot act after the app has reported no response.
+export const COMMAND_EXPIRY_MS = 20 * SECOND_MS;
+
+/** Queues an MQTT command, to be published once after the commit. It stores nothing. */
+export function queueDeviceCommand(
+    transaction,
+    device,
+    { action, commandId = randomUUID(), expiresAt },
+) {
+    const latestExpiresAt = addMilliseconds(transaction.now, COMMAND_EXPIRY_MS);
+    transaction.deviceCommands.push({
+        serial: device.serial,
+        payload: {
+            commandId,
+            action,
+            expiresAt: getEarlierInstant(expiresAt ?? latestExpiresAt, latestExpiresAt),
+            channel: device.channel ?? undefined,
+        },
+    });
+}
+
+export function requestState(transaction, device) {
+    queueDeviceCommand(transaction, device, { action: 'reportState' });
+}
+
+/** Stores and publishes a command. It supersedes the device's pending command, if there is one. */
+export async function sendCommand(transaction, device, { action, cause, expiresAt }) {
+    const { context, client, site, now } = transaction;
+    if (device.pendingCommand) {
+        await settleCommand(transaction, device.pendingCommand, {
+            status: 'failed',
+            errorMessage: 'A newer command replaced this one.',
+        });
+    }
+    const command = await queryRow(
+        client,
+        `INSERT INTO commands (id, site_id, device_id, action, cause, status, created_at, deadline_at)
+         VALUES ($1, $2, $3, $4, $5, 'sent', $6, $7) RETURNING *`,
+        [
+            randomUUID(),
+            site.id,
+            device.id,
+            action,
+            cause,
+            now,
+            addMilliseconds(now, COMMAND_TIMEOUT_MS),
+        ],
+    );
+    if (!context.devicePublisher.isConnected()) {
+        return settleCommand(transaction, command, {
+            status: 'failed',
+            errorMessage: 'The server cannot reach devices right now.',
+        });
+    }
+    updateDevice(transaction, device, { pendingCommand: { id: command.id, action } });
+    emitToSite(transaction, 'command:update', serializeCommand(command, device));
+    queueDeviceCommand(transaction, device, { action, commandId: command.id, expiresAt });
+    return command;
+}

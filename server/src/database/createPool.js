@@ -1,0 +1,17 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 3000;
+
+export function createPool(databaseUrl, logger) {
+    const pool = new pg.Pool({
+        connectionString: databaseUrl,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        // Queries started together on one client share a round trip, and still run in order.
+        pipeline: true,
+    });
+    const logError = (error) => logger.warn({ err: error }, 'Database connection failed');
+    pool.on('error', logError);
+    // A checked-out client reports a lost connection on itself, not on the pool.
+    pool.on('connect', (client) => client.on('error', logError));
+    return pool;
+}

@@ -1,0 +1,17 @@
+import { fileURLToPath } from 'node:url';
+import { Logger, runMigrations } from 'graphile-worker';
+import { runner } from 'node-pg-migrate';
+
+export async function migrateDatabase(databaseUrl, logger) {
+    await runMigrations({
+        connectionString: databaseUrl,
+        logger: new Logger(() => (level, message) => logger.debug(message)),
+    });
+    await runner({
+        databaseUrl,
+        dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+        migrationsTable: 'migrations',
+        direction: 'up',
+        logger,
+    });
+}

@@ -1,0 +1,80 @@
+import { raiseSensorAlert } from '../alerts/raiseSensorAlert.js';
+import { claimAnsweredCommand, settleCommand } from '../commands/settleCommand.js';
+import { queryRow } from '../database/query.js';
+import { appendEvent } from '../events/appendEvent.js';
+import { SENSOR_CAUSE } from '../events/causes.js';
+import { fireRules } from '../rules/fireRules.js';
+import { getEarlierInstant, SECOND_MS } from '../time.js';
+import { DEVICE_TYPES, STATE_BY_ACTION } from './deviceTypes.js';
+import { updateDevice } from './siteDevices.js';
+
+const MAX_RULE_TRIGGER_AGE_MS = 30 * SECOND_MS;
+
+async function recordReportId({ client, now }, device, reportId) {
+    const insertedRow = await queryRow(
+        client,
+        `INSERT INTO processed_reports (device_id, report_id, processed_at) VALUES ($1, $2, $3)
+         ON CONFLICT DO NOTHING RETURNING report_id`,
+        [device.id, reportId, now],
+    );
+    return { isDuplicate: insertedRow === undefined };
+}
+
+/** Settles the command that `report` answers, and returns it if the device carried it out. */
+async function settleReportedCommand(transaction, device, report) {
+    const command =
+        report.commandId && (await claimAnsweredCommand(transaction, device, report.commandId));
+    if (!command) return undefined;
+
+    const isExecuted = !report.errorMessage && report.state === STATE_BY_ACTION[command.action];
+    if (command.status === 'sent') {
+        const errorMessage = report.errorMessage || `The device is still ${report.state}.`;
+        const outcome = isExecuted ? { status: 'confirmed' } : { status: 'failed', errorMessage };
+        await settleCommand(transaction, command, outcome);
+    }
+    return isExecuted ? command : undefined;
+}
+
+function canTriggerRules(transaction, { report, cause }) {
+    const isRecent = transaction.now - new Date(report.reportedAt) <= MAX_RULE_TRIGGER_AGE_MS;
+    return isRecent && !report.isSnapshot && !report.faultType && cause.source !== 'rule';
+}
+
+export async function applyReport(transaction, device, report) {
+    const { context, now } = transaction;
+    if (!DEVICE_TYPES[device.type].states.includes(report.state)) {
+        context.logger.warn(
+            { serial: device.serial },
+            `Ignored state "${report.state}" of a ${device.type}`,
+        );
+        return;
+    }
+    const { isDuplicate } = await recordReportId(transaction, device, report.reportId);
+    if (isDuplicate) return;
+
+    const command = await settleReportedCommand(transaction, device, report);
+    const cause = command?.cause ?? SENSOR_CAUSE;
+    const at = getEarlierInstant(new Date(report.reportedAt), now);
+    const hasStateChanged = report.state !== device.state;
+
+    updateDevice(transaction, device, {
+        lastSeen: now,
+        offlineSince: null,
+        faultType: report.faultType ?? null,
+        battery: report.battery ?? device.battery,
+        signalStrength: report.signalStrength ?? device.signalStrength,
+    });
+    if (hasStateChanged || command) {
+        const details = { state: report.state, faultType: report.faultType };
+        appendEvent(transaction, { kind: 'stateChanged', device, cause, at, details });
+    }
+    if (!hasStateChanged) return;
+
+    updateDevice(transaction, device, {
+        state: report.state,
+        stateChangedAt: at,
+        stateCause: cause,
+    });
+    await raiseSensorAlert(transaction, device);
+    if (canTriggerRules(transaction, { report, cause })) await fireRules(transaction, device);
+}

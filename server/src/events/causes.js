@@ -1,0 +1,19 @@
+// A cause says who or what started a change. Commands store it, and events copy it.
+
+export function createCause(source, details = {}) {
+    return { source, actorUserId: null, actorName: null, details };
+}
+
+export const SENSOR_CAUSE = createCause('sensor');
+export const SCHEDULE_CAUSE = createCause('schedule');
+
+export function createManualCause(user) {
+    return { ...createCause('manual'), actorUserId: user.id, actorName: user.displayName };
+}
+
+export function createRuleCause(triggerDevice) {
+    return createCause('rule', {
+        triggerDeviceName: triggerDevice.name,
+        triggerState: triggerDevice.state,
+    });
+}

@@ -1,0 +1,74 @@
+import { queryRow, queryRows } from '../database/query.js';
+
+function insertEvent(client, event) {
+    return queryRow(
+        client,
+        `INSERT INTO events (id, site_id, sequence_number, kind, source, at, device_id, device_name,
+                             device_type, actor_user_id, actor_name, details)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
+        [
+            event.id,
+            event.siteId,
+            event.sequenceNumber,
+            event.kind,
+            event.source,
+            event.at,
+            event.deviceId,
+            event.deviceName,
+            event.deviceType,
+            event.actorUserId,
+            event.actorName,
+            event.details,
+        ],
+    );
+}
+
+export function insertEvents(client, events) {
+    return Promise.all(events.map((event) => insertEvent(client, event)));
+}
+
+/**
+ * Only the `limit` sites with the newest events before `position` can contribute to a page, so the
+ * cost depends on the numbers of sites and of rows returned, not on the size of the log.
+ */
+export function findSiteEvents(database, { userId, siteId, position, limit }) {
+    return queryRows(
+        database,
+        `WITH contributing_sites AS (
+             SELECT memberships.site_id
+             FROM memberships, LATERAL (
+                 SELECT at, sequence_number, id FROM events
+                 WHERE site_id = memberships.site_id AND (at, sequence_number, id) < ($3, $4, $5)
+                 ORDER BY at DESC, sequence_number DESC, id DESC LIMIT 1
+             ) AS newest
+             WHERE memberships.user_id = $1 AND ($2::uuid IS NULL OR memberships.site_id = $2)
+             ORDER BY newest.at DESC, newest.sequence_number DESC, newest.id DESC LIMIT $6
+         ), page AS (
+             SELECT candidate.id
+             FROM contributing_sites, LATERAL (
+                 SELECT at, sequence_number, id FROM events
+                 WHERE site_id = contributing_sites.site_id
+                   AND (at, sequence_number, id) < ($3, $4, $5)
+                 ORDER BY at DESC, sequence_number DESC, id DESC LIMIT $6
+             ) AS candidate
+             ORDER BY candidate.at DESC, candidate.sequence_number DESC, candidate.id DESC LIMIT $6
+         )
+         SELECT * FROM events WHERE id = ANY (ARRAY(SELECT id FROM page))
+         ORDER BY at DESC, sequence_number DESC, id DESC`,
+        [userId, siteId, position.at, position.sequenceNumber, position.id, limit],
+    );
+}
+
+export function findDeviceEvents(database, { deviceId, position, limit }) {
+    return queryRows(
+        database,
+        `SELECT * FROM events
+         WHERE device_id = $1 AND (at, sequence_number, id) < ($2, $3, $4)
+         ORDER BY at DESC, sequence_number DESC, id DESC LIMIT $5`,
+        [deviceId, position.at, position.sequenceNumber, position.id, limit],
+    );
+}
+
+export function findEvent(database, eventId) {
+    return queryRow(database, 'SELECT * FROM events WHERE id = $1', [eventId]);
+}

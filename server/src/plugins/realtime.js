@@ -1,0 +1,28 @@
+import fastifyPlugin from 'fastify-plugin';
+import { startNotificationListener } from '../realtime/notificationListener.js';
+import { createSocketServer } from '../realtime/socketServer.js';
+
+export default fastifyPlugin(async function registerRealtime(app) {
+    // Features that hold other connections open subscribe here to `membership:*`, `session:ended`
+    // and `site:removed` messages.
+    const messageHandlers = new Set();
+    app.decorate('onRealtimeMessage', (handleMessage) => messageHandlers.add(handleMessage));
+
+    let listener;
+    const socketServer = createSocketServer(app.server, {
+        context: app.context,
+        isListening: () => listener.isListening(),
+    });
+    messageHandlers.add(socketServer.deliverMessage);
+
+    app.addHook('onListen', async () => {
+        listener = startNotificationListener(app.context, {
+            onMessage: (message) => messageHandlers.forEach((handle) => handle(message)),
+            onDisconnect: socketServer.dropConnections,
+        });
+    });
+    app.addHook('preClose', async () => {
+        await listener?.stop();
+        socketServer.dropConnections();
+    });
+});

@@ -1,0 +1,90 @@
+import { Server } from 'socket.io';
+import { authenticateToken } from '../auth/sessions.js';
+import { createUnavailableError, DomainError } from '../errors.js';
+import { getSessionRoom, getSiteRoom, getUserRoom } from './messages.js';
+import { readReplay } from './readReplay.js';
+
+// A client notices a dead link after the sum of these two.
+const PING_INTERVAL_MS = 8000;
+const PING_TIMEOUT_MS = 6000;
+const MAX_HANDSHAKE_BYTES = 1024 * 1024;
+
+function createHandshakeError({ message, errorCode }) {
+    return Object.assign(new Error(message), { data: { errorCode } });
+}
+
+/** Applies `message` to `recipients`: one socket, or the broadcast operator of a room. */
+function applyMessage({ name, payload }, recipients) {
+    if (name === 'membership:changed') recipients.socketsJoin(getSiteRoom(payload.siteId));
+    recipients.emit(name, payload);
+    if (name === 'membership:removed' || name === 'site:removed') {
+        recipients.socketsLeave(getSiteRoom(payload.siteId));
+    }
+    if (name === 'session:ended') recipients.disconnectSockets(true);
+}
+
+export function createSocketServer(httpServer, { context, isListening }) {
+    const io = new Server(httpServer, {
+        serveClient: false,
+        pingInterval: PING_INTERVAL_MS,
+        pingTimeout: PING_TIMEOUT_MS,
+        maxHttpBufferSize: MAX_HANDSHAKE_BYTES,
+    });
+    // Live messages wait here, one array for each socket, while its replay is being read.
+    const messageBuffers = new Set();
+
+    function deliverMessage(message) {
+        messageBuffers.forEach((buffer) => buffer.push(message));
+        applyMessage(message, io.to(message.room));
+    }
+
+    async function authenticateSocket(socket, next) {
+        try {
+            await authenticateToken(context, socket.handshake.auth.token);
+            next();
+        } catch (error) {
+            if (error instanceof DomainError) return next(createHandshakeError(error));
+            context.logger.error({ err: error }, 'Socket handshake failed');
+            next(createHandshakeError(createUnavailableError('The server is not available.')));
+        }
+    }
+
+    async function synchronizeSocket(socket) {
+        if (!isListening()) return socket.conn.close();
+        const { token, lastEventIds } = socket.handshake.auth;
+        const buffer = [];
+        messageBuffers.add(buffer);
+        try {
+            // The session is read again because it can have ended before buffering began.
+            const { sessionId, user } = await authenticateToken(context, token);
+            const replay = await readReplay(context.pool, user.id, lastEventIds);
+            if (socket.disconnected) return;
+
+            const siteRooms = replay.siteIds.map(getSiteRoom);
+            socket.join([getSessionRoom(sessionId), getUserRoom(user.id), ...siteRooms]);
+            replay.events.forEach((event) => socket.emit('event:new', event));
+            socket.emit('replay:end', {
+                shouldReloadFeed: replay.isIncomplete,
+                serverTime: context.getNow(),
+            });
+
+            const replayedIds = new Set(replay.events.map((event) => event.id));
+            for (const message of buffer) {
+                if (socket.rooms.has(message.room) && !replayedIds.has(message.payload.id)) {
+                    applyMessage(message, io.to(socket.id));
+                }
+            }
+        } catch (error) {
+            context.logger.warn({ err: error }, 'Socket replay failed');
+            socket.conn.close();
+        } finally {
+            messageBuffers.delete(buffer);
+        }
+    }
+
+    io.use(authenticateSocket);
+    io.on('connection', synchronizeSocket);
+
+    // Closing the transport, not the socket, makes each client reconnect and replay.
+    return { deliverMessage, dropConnections: () => io.engine.close() };
+}

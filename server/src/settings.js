@@ -1,0 +1,60 @@
+import envSchema from 'env-schema';
+import { createAjv } from './createAjv.js';
+import { createObjectSchema } from './schemas.js';
+
+const HTTPS_OR_LOOPBACK_PATTERN =
+    '^(https://|http://(localhost|127\\.0\\.0\\.1|\\[::1\\])(:\\d+)?(/|$))';
+
+const textSchema = { type: 'string', minLength: 1 };
+
+const settingsSchema = createObjectSchema(
+    {
+        DATABASE_URL: { type: 'string', pattern: '^postgres(ql)?://' },
+        MQTT_URL: { type: 'string', format: 'uri', pattern: '^mqtts?://' },
+        OIDC_ISSUER: { type: 'string', format: 'uri', pattern: HTTPS_OR_LOOPBACK_PATTERN },
+        OIDC_CLIENT_ID: textSchema,
+        SMTP_URL: { type: 'string', format: 'uri', pattern: '^smtps?://' },
+        MAIL_FROM: { type: 'string', pattern: '@' },
+        PUBLIC_URL: { type: 'string', format: 'uri', pattern: '^https?://' },
+        ADMIN_EMAILS: { type: 'string', pattern: '@' },
+        SECRET_KEY: { type: 'string', pattern: '^[0-9a-fA-F]{64}$' },
+    },
+    {
+        OIDC_CLIENT_SECRET: { type: 'string' },
+        RTSP_ALLOWED_NETWORKS: { type: 'string', default: '' },
+        HOST: { ...textSchema, default: '127.0.0.1' },
+        PORT: { type: 'integer', minimum: 0, maximum: 65535, default: 3000 },
+    },
+);
+
+function splitList(text) {
+    return text
+        .split(',')
+        .map((item) => item.trim().toLowerCase())
+        .filter(Boolean);
+}
+
+/** Throws an error that names each missing or invalid variable of `environment`. */
+export function readSettings(environment) {
+    const values = envSchema({
+        schema: settingsSchema,
+        data: environment,
+        env: false,
+        ajv: createAjv({ allErrors: true, coerceTypes: true, removeAdditional: true }),
+    });
+    return {
+        databaseUrl: values.DATABASE_URL,
+        mqttUrl: values.MQTT_URL,
+        oidcIssuer: values.OIDC_ISSUER,
+        oidcClientId: values.OIDC_CLIENT_ID,
+        oidcClientSecret: values.OIDC_CLIENT_SECRET,
+        smtpUrl: values.SMTP_URL,
+        mailFrom: values.MAIL_FROM,
+        publicUrl: values.PUBLIC_URL,
+        adminEmails: splitList(values.ADMIN_EMAILS),
+        secretKey: Buffer.from(values.SECRET_KEY, 'hex'),
+        rtspAllowedNetworks: splitList(values.RTSP_ALLOWED_NETWORKS),
+        host: values.HOST,
+        port: values.PORT,
+    };
+}
