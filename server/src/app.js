@@ -15,8 +15,9 @@ const BODY_LIMIT_BYTES = 16 * 1024;
 /**
  * @param context Every outside dependency:
  * `{ settings, logger, getNow, pool, devicePublisher, identityProvider }`.
+ * @param extraPlugins Fastify plugins whose hooks run before authentication.
  */
-export async function buildApp(context) {
+export async function buildApp(context, extraPlugins = []) {
     const app = Fastify({
         loggerInstance: context.logger,
         bodyLimit: BODY_LIMIT_BYTES,
@@ -25,6 +26,7 @@ export async function buildApp(context) {
     app.decorate('context', context);
 
     await app.register(helmet);
+    for (const plugin of extraPlugins) await app.register(plugin);
     await app.register(errors);
     await app.register(openApi);
     await app.register(authentication);
