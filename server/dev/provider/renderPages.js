@@ -39,7 +39,7 @@ export function renderChooserPage({ uid, email = '', errorMessage = '' }) {
     const path = `/interaction/${escapeHtml(uid)}`;
     return renderPage(
         'Choose an account',
-        `<p class="secondary">Test accounts for development. No password needed.</p>
+        `<p class="secondary">Test accounts, for development only.</p>
         <form class="logins" method="post" action="${path}">
             ${Object.values(TEST_LOGINS).map(renderLoginButton).join('')}
         </form>

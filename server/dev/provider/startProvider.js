@@ -18,10 +18,8 @@ export async function startProvider({ host = '127.0.0.1', port = 0 } = {}) {
         else handleProtocolRequest(request, response);
     });
 
-    async function stop() {
-        server.close();
-        server.closeAllConnections();
-        await once(server, 'close');
+    function stop() {
+        return new Promise((resolve) => server.close(resolve).closeAllConnections());
     }
 
     return { issuer, clientId: CLIENT_ID, stop };

@@ -4,6 +4,7 @@ export const TIME_ZONE = 'Europe/London';
 export const SAMPLE_SITES = [
     {
         name: 'Yard A',
+        ageDays: 21,
         members: [
             { loginKey: 'manager', level: 'manager' },
             { loginKey: 'keyholder', level: 'user', canArm: true, lockNames: ['Main gate'] },
@@ -32,6 +33,7 @@ export const SAMPLE_SITES = [
     },
     {
         name: 'Riverside Depot',
+        ageDays: 18,
         members: [{ loginKey: 'manager', level: 'manager' }],
         devices: [
             { serial: 'CCTV-1002', type: 'cctv', name: 'CCTV', state: 'disarmed' },
@@ -42,6 +44,7 @@ export const SAMPLE_SITES = [
     },
     {
         name: 'North Compound',
+        ageDays: 14,
         members: [{ loginKey: 'manager', level: 'manager' }],
         devices: [
             { serial: 'CCTV-1003', type: 'cctv', name: 'CCTV', state: 'armed' },
@@ -52,6 +55,7 @@ export const SAMPLE_SITES = [
     },
     {
         name: 'Solar Farm East',
+        ageDays: 9,
         members: [],
         devices: [
             { serial: 'CCTV-1004', type: 'cctv', name: 'North CCTV', state: 'armed' },
@@ -62,6 +66,7 @@ export const SAMPLE_SITES = [
     },
     {
         name: 'Harbour Storage',
+        ageDays: 6,
         members: [],
         devices: [
             { serial: 'CCTV-1005', type: 'cctv', name: 'CCTV', state: 'armed' },

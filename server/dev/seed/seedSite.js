@@ -7,7 +7,6 @@ import { createSite } from '../../src/sites/createSite.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/time.js';
 import { TIME_ZONE } from './sampleSites.js';
 
-const INSTALLATION_AGE_MS = 9 * DAY_MS;
 const PAIRING_INTERVAL_MS = 4 * MINUTE_MS;
 
 function seedDevice(context, { siteId, admin, pairedAt }, { state, ...input }) {
@@ -30,7 +29,7 @@ export async function seedSite(context, users, sampleSite) {
     const siteId = await createSite(context, admin, { name, timeZone: TIME_ZONE });
 
     const devices = {};
-    let pairedAt = addMilliseconds(context.getNow(), -INSTALLATION_AGE_MS);
+    let pairedAt = addMilliseconds(context.getNow(), -sampleSite.ageDays * DAY_MS);
     for (const device of sampleSite.devices) {
         devices[device.name] = await seedDevice(context, { siteId, admin, pairedAt }, device);
         pairedAt = addMilliseconds(pairedAt, PAIRING_INTERVAL_MS);
