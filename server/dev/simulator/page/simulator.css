@@ -118,6 +118,7 @@ summary {
 .state-switch button {
     flex: 1;
     padding: 0 8px;
+    white-space: nowrap;
 }
 .state-switch {
     display: flex;
