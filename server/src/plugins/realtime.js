@@ -23,6 +23,6 @@ export default fastifyPlugin(async function registerRealtime(app) {
     });
     app.addHook('preClose', async () => {
         await listener?.stop();
-        socketServer.dropConnections();
+        socketServer.close();
     });
 });

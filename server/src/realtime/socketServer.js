@@ -1,6 +1,6 @@
 import { Server } from 'socket.io';
 import { authenticateToken } from '../auth/sessions.js';
-import { createUnavailableError, DomainError } from '../errors.js';
+import { DomainError } from '../errors.js';
 import { getSessionRoom, getSiteRoom, getUserRoom } from './messages.js';
 import { readReplay } from './readReplay.js';
 
@@ -11,6 +11,14 @@ const MAX_HANDSHAKE_BYTES = 1024 * 1024;
 
 function createHandshakeError({ message, errorCode }) {
     return Object.assign(new Error(message), { data: { errorCode } });
+}
+
+/** An event's notification can arrive during or after the replay that included the event. */
+function isReplayed(socket, { name, payload }) {
+    return (
+        name === 'event:new' &&
+        payload.sequenceNumber <= socket.data.lastSequenceNumbers.get(payload.siteId)
+    );
 }
 
 /** Applies `message` to `recipients`: one socket, or the broadcast operator of a room. */
@@ -35,7 +43,11 @@ export function createSocketServer(httpServer, { context, isListening }) {
 
     function deliverMessage(message) {
         messageBuffers.forEach((buffer) => buffer.push(message));
-        applyMessage(message, io.to(message.room));
+        const socketIds = [...(io.sockets.adapter.rooms.get(message.room) ?? [])];
+        const excludedIds = socketIds.filter((id) =>
+            isReplayed(io.sockets.sockets.get(id), message),
+        );
+        applyMessage(message, io.to(message.room).except(excludedIds));
     }
 
     async function authenticateSocket(socket, next) {
@@ -45,7 +57,8 @@ export function createSocketServer(httpServer, { context, isListening }) {
         } catch (error) {
             if (error instanceof DomainError) return next(createHandshakeError(error));
             context.logger.error({ err: error }, 'Socket handshake failed');
-            next(createHandshakeError(createUnavailableError('The server is not available.')));
+            // A client retries after a closed transport, and never after a refused handshake.
+            socket.conn.close();
         }
     }
 
@@ -60,6 +73,7 @@ export function createSocketServer(httpServer, { context, isListening }) {
             const replay = await readReplay(context.pool, user.id, lastEventIds);
             if (socket.disconnected) return;
 
+            socket.data.lastSequenceNumbers = replay.lastSequenceNumbers;
             const siteRooms = replay.siteIds.map(getSiteRoom);
             socket.join([getSessionRoom(sessionId), getUserRoom(user.id), ...siteRooms]);
             replay.events.forEach((event) => socket.emit('event:new', event));
@@ -68,9 +82,8 @@ export function createSocketServer(httpServer, { context, isListening }) {
                 serverTime: context.getNow(),
             });
 
-            const replayedIds = new Set(replay.events.map((event) => event.id));
             for (const message of buffer) {
-                if (socket.rooms.has(message.room) && !replayedIds.has(message.payload.id)) {
+                if (socket.rooms.has(message.room) && !isReplayed(socket, message)) {
                     applyMessage(message, io.to(socket.id));
                 }
             }
@@ -86,5 +99,10 @@ export function createSocketServer(httpServer, { context, isListening }) {
     io.on('connection', synchronizeSocket);
 
     // Closing the transport, not the socket, makes each client reconnect and replay.
-    return { deliverMessage, dropConnections: () => io.engine.close() };
+    function dropConnections() {
+        io.sockets.sockets.forEach((socket) => socket.conn.close(true));
+    }
+
+    // After `close` the engine refuses every WebSocket connection.
+    return { deliverMessage, dropConnections, close: () => io.engine.close() };
 }

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { map, range, sum } from 'lodash-es';
+import { getSiteRoom, publishMessages } from '../../src/realtime/messages.js';
+import { MAX_REPLAYED_EVENTS_PER_SITE } from '../../src/realtime/readReplay.js';
+import { appendEvents } from '../support/appendEvents.js';
+import { connectSocket } from '../support/connectSocket.js';
+import { createSite } from '../support/fixtures.js';
+import { useTestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+
+const getSequenceNumbers = (phone) => map(phone.getPayloads('event:new'), 'sequenceNumber');
+const shouldReloadFeed = (phone) => phone.getPayloads('replay:end')[0].shouldReloadFeed;
+
+async function appendAndReceiveEvent(phone, site) {
+    const [event] = await appendEvents(server, site);
+    await phone.waitForPayload('event:new', ({ id }) => id === event.id);
+}
+
+test('the events after the last seen one are replayed', async () => {
+    const site = await createSite(server);
+    const events = await appendEvents(server, site, 4);
+
+    const phone = await connectSocket(server, site.admin, { [site.id]: events[1].id });
+
+    assert.deepEqual(getSequenceNumbers(phone), [3, 4]);
+});
+
+test('a site that the client does not list is not replayed', async () => {
+    const site = await createSite(server);
+    await appendEvents(server, site);
+
+    const phone = await connectSocket(server, site.admin, {});
+
+    assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [[], false]);
+});
+
+test('a site whose membership was removed meanwhile is not replayed', async () => {
+    const site = await createSite(server);
+    await appendEvents(server, site, 3);
+    await server.context.pool.query('DELETE FROM memberships WHERE site_id = $1', [site.id]);
+
+    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+
+    assert.deepEqual(getSequenceNumbers(phone), []);
+});
+
+test('500 missed events are replayed', async () => {
+    const site = await createSite(server);
+    await appendEvents(server, site, MAX_REPLAYED_EVENTS_PER_SITE);
+
+    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+
+    assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [range(1, 501), false]);
+});
+
+test('501 missed events ask for a reload, and live events continue', async () => {
+    const site = await createSite(server);
+    await appendEvents(server, site, MAX_REPLAYED_EVENTS_PER_SITE + 1);
+
+    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+    await appendAndReceiveEvent(phone, site);
+
+    assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [[502], true]);
+});
+
+test('a last event id that the site does not have asks for a reload', async () => {
+    const site = await createSite(server);
+    await appendEvents(server, site);
+
+    const phone = await connectSocket(server, site.admin, { [site.id]: randomUUID() });
+
+    assert.equal(shouldReloadFeed(phone), true);
+});
+
+for (const lastEventIds of ['text', [], { '\u0000': null }]) {
+    test(`the malformed lastEventIds ${JSON.stringify(lastEventIds)} asks for a reload`, async () => {
+        const { admin } = await createSite(server);
+
+        assert.equal(shouldReloadFeed(await connectSocket(server, admin, lastEventIds)), true);
+    });
+}
+
+test('a notification that arrives after its event was replayed is not delivered', async () => {
+    const site = await createSite(server);
+    const [event] = await appendEvents(server, site);
+    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+
+    await publishMessages(server.context.pool, [
+        { room: getSiteRoom(site.id), name: 'event:new', payload: event },
+    ]);
+
+    await appendAndReceiveEvent(phone, site);
+    assert.deepEqual(getSequenceNumbers(phone), [1, 2]);
+});
+
+test('each event arrives once and in order while writers run during the handshake', async () => {
+    const batchSizesArbitrary = fc.array(fc.integer({ min: 1, max: 3 }), {
+        minLength: 2,
+        maxLength: 8,
+    });
+    const scenarioArbitrary = fc.record({
+        seenCount: fc.nat(3),
+        missedCount: fc.nat(20),
+        writers: fc.array(batchSizesArbitrary, { minLength: 1, maxLength: 4 }),
+    });
+    const property = fc.asyncProperty(
+        scenarioArbitrary,
+        async ({ seenCount, missedCount, writers }) => {
+            const site = await createSite(server);
+            const lastSeenEvent = (await appendEvents(server, site, seenCount)).at(-1);
+            await appendEvents(server, site, missedCount);
+
+            const [phone] = await Promise.all([
+                connectSocket(server, site.admin, { [site.id]: lastSeenEvent?.id ?? null }),
+                ...writers.map(async (batchSizes) => {
+                    for (const batchSize of batchSizes) await appendEvents(server, site, batchSize);
+                }),
+            ]);
+            await appendAndReceiveEvent(phone, site);
+
+            const eventCount = seenCount + missedCount + sum(writers.flat()) + 1;
+            assert.deepEqual(getSequenceNumbers(phone), range(seenCount + 1, eventCount + 1));
+        },
+    );
+
+    await fc.assert(property, { seed: 1042, numRuns: 25, endOnFailure: true });
+});

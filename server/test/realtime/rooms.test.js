@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { map, uniq } from 'lodash-es';
+import { io } from 'socket.io-client';
+import { emitMembershipRemoved } from '../../src/realtime/messages.js';
+import { changeSite } from '../../src/sites/changeSite.js';
+import { appendEvents } from '../support/appendEvents.js';
+import { connectSocket } from '../support/connectSocket.js';
+import { startDatabaseOutage } from '../support/databaseFaults.js';
+import { addMember, createSite, pairDevice } from '../support/fixtures.js';
+import { useTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const server = useTestServer();
+
+function openSocket(token) {
+    const socket = io(server.url, {
+        auth: { token },
+        transports: ['websocket'],
+        reconnectionDelay: 50,
+        forceNew: true,
+    });
+    server.cleanupCallbacks.push(() => socket.close());
+    return socket;
+}
+
+/** Messages arrive in commit order, so a new event of `site` follows all earlier messages. */
+async function flushMessages(phone, site) {
+    const [event] = await appendEvents(server, site);
+    await phone.waitForPayload('event:new', ({ id }) => id === event.id);
+}
+
+for (const token of [undefined, 'unknown', { hash: 1 }]) {
+    test(`a handshake with the token ${JSON.stringify(token)} is refused`, async () => {
+        const socket = openSocket(token);
+
+        const error = await new Promise((resolve) => socket.once('connect_error', resolve));
+
+        assert.equal(error.data.errorCode, 'unauthenticated');
+    });
+}
+
+test('another member sees each step of a command', async () => {
+    const site = await createSite(server);
+    const recorder = await pairDevice(server, site, { type: 'cctv', state: 'disarmed' });
+    const phone = await connectSocket(server, await addMember(server, site, { level: 'user' }));
+
+    await site.admin.post(`${site.path}/cctv-commands`, { action: 'arm' });
+    await server.deviceNetwork.confirmLastCommand(recorder);
+
+    await phone.waitForPayload('site:cctv', ({ cctvState }) => cctvState === 'armed');
+    assert.deepEqual(map(phone.getPayloads('command:update'), 'status'), ['sent', 'confirmed']);
+    assert.deepEqual(map(phone.getPayloads('device:state'), 'pending'), [true, false]);
+    assert.deepEqual(map(phone.getPayloads('site:cctv'), 'cctvState'), ['arming', 'armed']);
+});
+
+test('a live event equals its record in the feed', async () => {
+    const site = await createSite(server);
+    const phone = await connectSocket(server, site.admin);
+
+    await pairDevice(server, site, { type: 'padlock' });
+
+    const { body } = await site.admin.get('/events');
+    assert.deepEqual(await phone.waitForPayload('event:new'), body.items[0]);
+});
+
+test('nothing arrives from the site of another member', async () => {
+    const site = await createSite(server);
+    const otherSite = await createSite(server);
+    const phone = await connectSocket(server, site.admin);
+
+    await pairDevice(server, otherSite, { type: 'padlock', state: 'open' });
+
+    await flushMessages(phone, site);
+    assert.ok(!JSON.stringify(phone.messages).includes(otherSite.id));
+});
+
+test('an open socket joins the room of a site that its user creates', async () => {
+    const { admin } = await createSite(server);
+    const phone = await connectSocket(server, admin);
+
+    const newSite = await createSite(server, { admin });
+    await appendEvents(server, newSite);
+
+    assert.equal((await phone.waitForPayload('event:new')).siteId, newSite.id);
+});
+
+test('an open socket gets nothing from a site after its membership is removed', async () => {
+    const site = await createSite(server);
+    const removedSite = await createSite(server, { admin: site.admin });
+    const phone = await connectSocket(server, site.admin);
+
+    await changeSite(server.context, removedSite.id, async (transaction) => {
+        await transaction.client.query('DELETE FROM memberships WHERE site_id = $1', [
+            removedSite.id,
+        ]);
+        emitMembershipRemoved(transaction, site.admin.id);
+    });
+    await appendEvents(server, removedSite);
+
+    await flushMessages(phone, site);
+    assert.deepEqual(uniq(map(phone.getPayloads('event:new'), 'siteId')), [site.id]);
+});
+
+test('members are told that their site was deleted', async () => {
+    const site = await createSite(server);
+    const phone = await connectSocket(server, await addMember(server, site, { level: 'user' }));
+
+    await site.admin.delete(site.path);
+
+    assert.equal((await phone.waitForPayload('site:removed')).siteId, site.id);
+});
+
+test('a socket is closed when the listener drops, and replays when it returns', async () => {
+    const site = await createSite(server);
+    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+
+    const outage = await startDatabaseOutage(server);
+    await waitUntil(() => phone.socket.disconnected);
+    await outage.end();
+    const [event] = await appendEvents(server, site);
+
+    assert.equal((await phone.waitForPayload('event:new')).id, event.id);
+});
+
+test('a client whose handshake meets a database outage keeps reconnecting', async () => {
+    const { admin } = await createSite(server);
+    const outage = await startDatabaseOutage(server);
+    const socket = openSocket(admin.token);
+    await waitUntil(() => server.logLines.some((line) => line.includes('Socket handshake failed')));
+
+    await outage.end();
+
+    assert.ok(await waitUntil(() => socket.connected));
+});
