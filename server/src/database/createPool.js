@@ -1,11 +1,14 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 3000;
+// A hung instance would otherwise keep a site's row lock, and block every device report behind it.
+const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
 
 export function createPool(databaseUrl, logger) {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
         // Queries started together on one client share a round trip, and still run in order.
         pipeline: true,
     });
