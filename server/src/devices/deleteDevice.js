@@ -1,3 +1,4 @@
+import { settleCommand } from '../commands/settleCommand.js';
 import { queryRow, queryRows } from '../database/query.js';
 import { appendEvent } from '../events/appendEvent.js';
 import { emitMembershipChanged, emitToSite } from '../realtime/messages.js';
@@ -5,6 +6,12 @@ import { emitMembershipChanged, emitToSite } from '../realtime/messages.js';
 /** The device's rules, codes and commands are deleted by cascade. Its events remain. */
 export async function deleteDevice(transaction, device, cause) {
     const { client, site, devices } = transaction;
+    if (device.pendingCommand) {
+        await settleCommand(transaction, device.pendingCommand, {
+            status: 'failed',
+            errorMessage: 'The device was deleted.',
+        });
+    }
     await queryRow(client, 'DELETE FROM devices WHERE id = $1', [device.id]);
     devices.splice(devices.indexOf(device), 1);
 
