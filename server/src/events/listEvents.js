@@ -1,6 +1,11 @@
-import { createInvalidError } from '../errors.js';
+import { createInvalidError, createNotFoundError } from '../errors.js';
 import { authorizeMember } from '../members/authorizeMember.js';
-import { findDeviceEvents, findEvent, findSiteEvents } from './queries.js';
+import {
+    findDeviceEvents,
+    findMemberDeviceSiteId,
+    findMemberEvent,
+    findSiteEvents,
+} from './queries.js';
 
 const END_POSITION = {
     at: 'infinity',
@@ -8,25 +13,22 @@ const END_POSITION = {
     id: '00000000-0000-0000-0000-000000000000',
 };
 
-async function resolveCursor(pool, cursor) {
-    const position = cursor ? await findEvent(pool, cursor) : END_POSITION;
+async function resolveCursor(pool, userId, cursor) {
+    const position = cursor ? await findMemberEvent(pool, userId, cursor) : END_POSITION;
     if (!position) throw createInvalidError('The list has changed. Reload it.', 'cursor');
     return position;
 }
 
 async function findAuthorizedDeviceEvents(pool, query) {
-    // A deleted device keeps its history, so its site is read from its events.
-    const events = await findDeviceEvents(pool, query);
-    if (events.length === 0) return events;
-    const { siteId } = events[0];
-    await authorizeMember(pool, { siteId, userId: query.userId });
-    return query.siteId && query.siteId !== siteId ? [] : events;
+    const siteId = await findMemberDeviceSiteId(pool, query.userId, query.deviceId);
+    if (!siteId) throw createNotFoundError('This device is not on any of your sites.');
+    return query.siteId && query.siteId !== siteId ? [] : findDeviceEvents(pool, query);
 }
 
 /** Returns one page, newest first. `cursor` is the id of the last event of the previous page. */
 export async function listEvents(pool, userId, { siteId, deviceId, cursor, limit }) {
     if (siteId) await authorizeMember(pool, { siteId, userId });
-    const position = await resolveCursor(pool, cursor);
+    const position = await resolveCursor(pool, userId, cursor);
     const query = { userId, siteId, deviceId, position, limit: limit + 1 };
     const events = deviceId
         ? await findAuthorizedDeviceEvents(pool, query)

@@ -69,6 +69,25 @@ export function findDeviceEvents(database, { deviceId, position, limit }) {
     );
 }
 
-export function findEvent(database, eventId) {
-    return queryRow(database, 'SELECT * FROM events WHERE id = $1', [eventId]);
+export function findMemberEvent(database, userId, eventId) {
+    return queryRow(
+        database,
+        `SELECT events.* FROM events JOIN memberships USING (site_id)
+         WHERE memberships.user_id = $1 AND events.id = $2`,
+        [userId, eventId],
+    );
+}
+
+/** A deleted device keeps its history, so its site is read from its events. */
+export async function findMemberDeviceSiteId(database, userId, deviceId) {
+    const membership = await queryRow(
+        database,
+        `SELECT site_id FROM memberships
+         WHERE user_id = $1 AND site_id = coalesce(
+             (SELECT site_id FROM devices WHERE id = $2),
+             (SELECT site_id FROM events WHERE device_id = $2 ORDER BY at DESC LIMIT 1)
+         )`,
+        [userId, deviceId],
+    );
+    return membership?.siteId;
 }
