@@ -1,9 +1,16 @@
 import envSchema from 'env-schema';
+import ipaddr from 'ipaddr.js';
 import { createAjv } from './createAjv.js';
 import { createObjectSchema } from './schemas.js';
 
 const HTTPS_OR_LOOPBACK_PATTERN =
     '^(https://|http://(localhost|127\\.0\\.0\\.1|\\[::1\\])(:\\d+)?(/|$))';
+const EMAIL_PATTERN = /^[^\s@;<>]+@[^\s@;<>]+$/;
+
+const FORMATS = {
+    'comma-separated-emails': (text) => splitList(text).every((item) => EMAIL_PATTERN.test(item)),
+    'comma-separated-cidrs': (text) => splitList(text).every((item) => ipaddr.isValidCIDR(item)),
+};
 
 const textSchema = { type: 'string', minLength: 1 };
 
@@ -16,12 +23,12 @@ const settingsSchema = createObjectSchema(
         SMTP_URL: { type: 'string', format: 'uri', pattern: '^smtps?://' },
         MAIL_FROM: { type: 'string', pattern: '@' },
         PUBLIC_URL: { type: 'string', format: 'uri', pattern: '^https?://' },
-        ADMIN_EMAILS: { type: 'string', pattern: '@' },
+        ADMIN_EMAILS: { type: 'string', format: 'comma-separated-emails', pattern: '@' },
         SECRET_KEY: { type: 'string', pattern: '^[0-9a-fA-F]{64}$' },
     },
     {
         OIDC_CLIENT_SECRET: { type: 'string' },
-        RTSP_ALLOWED_NETWORKS: { type: 'string', default: '' },
+        RTSP_ALLOWED_NETWORKS: { type: 'string', format: 'comma-separated-cidrs', default: '' },
         HOST: { ...textSchema, default: '127.0.0.1' },
         PORT: { type: 'integer', minimum: 0, maximum: 65535, default: 3000 },
     },
@@ -40,7 +47,12 @@ export function readSettings(environment) {
         schema: settingsSchema,
         data: environment,
         env: false,
-        ajv: createAjv({ allErrors: true, coerceTypes: true, removeAdditional: true }),
+        ajv: createAjv({
+            allErrors: true,
+            coerceTypes: true,
+            removeAdditional: true,
+            formats: FORMATS,
+        }),
     });
     return {
         databaseUrl: values.DATABASE_URL,

@@ -2,9 +2,16 @@ import * as openid from 'openid-client';
 import { createUnauthenticatedError, createUnavailableError } from '../errors.js';
 
 const REQUEST_TIMEOUT_SECONDS = 10;
+// `ClientError` covers these failures of the provider as well as an invalid ID token.
+const OUTAGE_ERROR_CODES = [
+    'OAUTH_TIMEOUT',
+    'OAUTH_RESPONSE_IS_NOT_CONFORM',
+    'OAUTH_RESPONSE_IS_NOT_JSON',
+];
 
 function isRefusal(error) {
-    return error instanceof openid.ResponseBodyError || error instanceof openid.ClientError;
+    if (error instanceof openid.ResponseBodyError) return true;
+    return error instanceof openid.ClientError && !OUTAGE_ERROR_CODES.includes(error.code);
 }
 
 export function createIdentityProvider({ oidcIssuer, oidcClientId, oidcClientSecret }) {

@@ -10,9 +10,8 @@ export async function saveUser({ pool, getNow }, claims) {
         throw createUnauthenticatedError('Your account did not share an e-mail address.');
     }
     const email = claims.email.trim().toLowerCase();
-    const displayName = [...(claims.name?.trim() || email)]
-        .slice(0, MAX_DISPLAY_NAME_LENGTH)
-        .join('');
+    const name = claims.name?.replace(/\p{Cc}/gu, ' ').trim();
+    const displayName = [...(name || email)].slice(0, MAX_DISPLAY_NAME_LENGTH).join('');
     return queryRow(
         pool,
         `INSERT INTO users (issuer, subject, email, is_email_verified, display_name, created_at)

@@ -30,6 +30,12 @@ function convertToDomainError(error) {
 }
 
 export default fastifyPlugin(async function registerErrorHandlers(app) {
+    // An empty JSON body is an error only on a route whose schema needs a body.
+    const parseJson = app.getDefaultJsonParser('error', 'error');
+    app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+        body === '' ? done(null, undefined) : parseJson(request, body, done),
+    );
+
     app.setErrorHandler((error, request, reply) => {
         const { errorCode, message, field } = convertToDomainError(error);
         if (errorCode === 'internal') request.log.error({ err: error }, 'Request failed');
