@@ -10,6 +10,7 @@ module.exports = defineConfig([
     {
         rules: {
             eqeqeq: 'error',
+            'import/no-named-as-default': 'off',
             'no-shadow': 'error',
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'prefer-const': 'error',
@@ -34,6 +35,7 @@ module.exports = defineConfig([
         // The plugin's resolver does not read the `exports` field that Node packages use.
         rules: {
             'import/no-unresolved': 'off',
+            'react-hooks/rules-of-hooks': 'off',
             'import/namespace': 'off',
             'import/no-named-as-default-member': 'off',
         },

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { COLORS } from '../constants/colors';
+import { GAP, GUTTER, RADII } from '../constants/layout';
+import AppText from './AppText';
+import Button from './Button';
+import Overlay from './Overlay';
+
+function DialogPanel({
+    progress,
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    isDestructive = false,
+    isLoading = false,
+    onConfirm,
+    onClose,
+}) {
+    const fadeStyle = useAnimatedStyle(() => ({
+        opacity: progress.get(),
+        transform: [{ scale: 0.94 + progress.get() * 0.06 }],
+    }));
+    return (
+        <View style={styles.container}>
+            <Animated.View
+                role="alertdialog"
+                aria-label={title}
+                onAccessibilityEscape={onClose}
+                style={[styles.panel, fadeStyle]}
+            >
+                <AppText role="heading" variant="title">
+                    {title}
+                </AppText>
+                <AppText color={COLORS.secondaryText} style={styles.message}>
+                    {message}
+                </AppText>
+                <Button
+                    label={confirmLabel}
+                    variant={isDestructive ? 'destructive' : 'primary'}
+                    isLoading={isLoading}
+                    onPress={onConfirm}
+                />
+                <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+            </Animated.View>
+        </View>
+    );
+}
+
+/** The `title` names the thing, and the `message` the consequence. */
+export default function ConfirmDialog({ visible, ...panelProps }) {
+    const renderPanel = (progress) => <DialogPanel progress={progress} {...panelProps} />;
+    return <Overlay visible={visible} onClose={panelProps.onClose} renderContent={renderPanel} />;
+}
+
+const styles = StyleSheet.create({
+    container: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        padding: GUTTER,
+        pointerEvents: 'box-none',
+    },
+    panel: {
+        width: '100%',
+        maxWidth: 350,
+        gap: GAP,
+        padding: 22,
+        borderRadius: RADII.sheet,
+        borderWidth: 1,
+        borderColor: COLORS.border,
+        backgroundColor: COLORS.card,
+    },
+    message: { marginBottom: GAP },
+});

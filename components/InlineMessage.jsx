@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../constants/colors';
+import AppText from './AppText';
+import Icon from './Icon';
+
+export default function InlineMessage({
+    icon,
+    color = COLORS.secondaryText,
+    children,
+    ...viewProps
+}) {
+    return (
+        <View style={styles.row} {...viewProps}>
+            <Icon name={icon} size={15} color={color} style={styles.icon} />
+            <AppText variant="caption" color={color} style={styles.text}>
+                {children}
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: 8 },
+    icon: { marginTop: 2 },
+    text: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { COLORS } from '../constants/colors';
+import { GAP, GUTTER, RADII } from '../constants/layout';
+import { selectIsOffline } from '../store/connection/slice';
+import { getTintedSurface } from '../utils/colors';
+import AppText from './AppText';
+import Icon from './Icon';
+
+export default function OfflineBanner() {
+    if (!useSelector(selectIsOffline)) return null;
+    return (
+        <View role="alert" aria-live="polite" style={styles.banner}>
+            <Icon name="wifi-off" size={16} color={COLORS.warning} />
+            <AppText variant="captionStrong" color={COLORS.warning} style={styles.text}>
+                Offline – showing last known states
+            </AppText>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: {
+        ...getTintedSurface(COLORS.warning),
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 8,
+        marginHorizontal: GUTTER,
+        marginBottom: GAP,
+        paddingHorizontal: 14,
+        paddingVertical: 10,
+        borderRadius: RADII.card,
+        borderWidth: 1,
+    },
+    text: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { COLORS } from '../constants/colors';
+import { TOUCH_TARGET } from '../constants/layout';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+export default function TextButton({ label, color = COLORS.actionText, style, ...touchableProps }) {
+    return (
+        <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
+            <AppText variant="bodyStrong" color={color}>
+                {label}
+            </AppText>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    button: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+});

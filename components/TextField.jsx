@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { COLORS } from '../constants/colors';
+import AppText from './AppText';
+import FieldError from './FieldError';
+import { fieldStyles, INPUT_APPEARANCE_PROPS } from './fieldStyles';
+
+/** A labelled input for the field `name` of a react-hook-form. */
+export default function TextField({ control, name, rules, label, hint, ...inputProps }) {
+    const {
+        field: { value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ control, name, rules });
+    const inputRef = useRef(null);
+    const [isFocused, setIsFocused] = useState(false);
+
+    function handleBlur() {
+        setIsFocused(false);
+        onBlur();
+    }
+
+    return (
+        <View style={styles.field}>
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={() => inputRef.current.focus()}
+                style={[
+                    fieldStyles.box,
+                    isFocused && fieldStyles.focused,
+                    error && fieldStyles.invalid,
+                ]}
+            >
+                <AppText variant="small" color={COLORS.secondaryText} aria-hidden>
+                    {label}
+                </AppText>
+                <TextInput
+                    ref={inputRef}
+                    aria-label={label}
+                    value={value}
+                    onChangeText={onChange}
+                    onFocus={() => setIsFocused(true)}
+                    onBlur={handleBlur}
+                    style={fieldStyles.input}
+                    {...INPUT_APPEARANCE_PROPS}
+                    {...inputProps}
+                />
+            </Pressable>
+            <FieldError message={error?.message} />
+            {hint && !error && (
+                <AppText variant="caption" color={COLORS.secondaryText}>
+                    {hint}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: 8 },
+});

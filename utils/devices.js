@@ -1,0 +1,42 @@
+import { DEVICE_TYPES, STATE_LABELS } from '../constants/devices';
+import { getStateColor } from './colors';
+
+export const isRecorder = ({ type }) => type === 'cctv';
+export const isLock = ({ type }) => type === 'padlock' || type === 'keybox';
+export const isOutput = ({ type }) => type === 'ioController';
+export const isSensor = ({ type }) => type.endsWith('Sensor');
+
+export function getDeviceIcon(type, state) {
+    return DEVICE_TYPES[type].icons[state] ?? DEVICE_TYPES[type].icon;
+}
+
+/** An offline device is grey whatever it last reported. */
+export function getDeviceAppearance(device, invertColours) {
+    const icon = getDeviceIcon(device.type, device.state);
+    if (device.isOffline) return { icon, color: getStateColor('unknown'), label: 'Offline' };
+    return {
+        icon,
+        color: getStateColor(device.state, invertColours),
+        label: device.state === 'unknown' ? 'Not heard from yet' : STATE_LABELS[device.state],
+    };
+}
+
+export function getCctvAppearance(site) {
+    const isMixed = site.cctvState === 'disarmed' && site.armedCctvCount > 0;
+    return {
+        icon: getDeviceIcon('cctv', site.cctvState),
+        color: getStateColor(site.cctvState, site.invertColours),
+        label: isMixed
+            ? `${site.armedCctvCount} of ${site.cctvCount} armed`
+            : STATE_LABELS[site.cctvState],
+    };
+}
+
+export function canCommandDevice(permissions, device) {
+    if (isRecorder(device)) return permissions.canArm;
+    if (isOutput(device)) return permissions.canSwitchOutputs;
+    return (
+        isLock(device) &&
+        (permissions.canOperateAllLocks || permissions.lockIds.includes(device.id))
+    );
+}

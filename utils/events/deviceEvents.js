@@ -1,0 +1,30 @@
+import { COLORS } from '../../constants/colors';
+import { ACTIONS, TIMEOUT_MESSAGE } from '../../constants/devices';
+import { getStateColor } from '../colors';
+import { getDeviceIcon } from '../devices';
+import { STATE_CHANGE_PHRASES } from './describeCause';
+
+function describeUnsuccessfulCommand({ deviceName, details }) {
+    return {
+        title: `${deviceName} did not ${ACTIONS[details.action].label.toLowerCase()}`,
+        note: details.errorMessage ?? TIMEOUT_MESSAGE,
+        icon: 'alert-circle-outline',
+        color: COLORS.warning,
+    };
+}
+
+export const DEVICE_EVENTS = {
+    stateChanged: ({ deviceName, deviceType, details }, site) => ({
+        title: `${deviceName} ${STATE_CHANGE_PHRASES[details.state]}`,
+        note: details.faultType && `Reported as ${details.faultType}`,
+        icon: getDeviceIcon(deviceType, details.state),
+        color: getStateColor(details.state, site.invertColours),
+    }),
+    commandFailed: describeUnsuccessfulCommand,
+    commandTimedOut: describeUnsuccessfulCommand,
+    devicePaired: ({ deviceName }) => ({ title: `${deviceName} paired`, icon: 'link-variant' }),
+    deviceDeleted: ({ deviceName }) => ({
+        title: `${deviceName} deleted`,
+        icon: 'link-variant-off',
+    }),
+};
