@@ -1,0 +1,15 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** Every Socket.IO message becomes the action `socket/<name>`, with the message's payload. */
+export const createSocketAction = (name) => createAction(`socket/${name}`);
+
+export const replayEnded = createSocketAction('replay:end');
+export const siteStateReceived = createSocketAction('site:cctv');
+export const siteRemoved = createSocketAction('site:removed');
+export const membershipChanged = createSocketAction('membership:changed');
+export const membershipRemoved = createSocketAction('membership:removed');
+export const deviceStateReceived = createSocketAction('device:state');
+export const deviceRemoved = createSocketAction('device:removed');
+export const commandUpdateReceived = createSocketAction('command:update');
+export const eventReceived = createSocketAction('event:new');
+export const sessionEnded = createSocketAction('session:ended');
