@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import EventFilters from '../../components/Events/EventFilters';
+import EventList from '../../components/Events/EventList';
+import Screen from '../../components/Screen';
+import TabHeader from '../../components/TabHeader';
+import { getFeedKey } from '../../store/feed/slice';
+import { selectSite } from '../../store/sites/slice';
+
+export default function EventsScreen() {
+    const [chosenFilter, setChosenFilter] = useState({});
+    const isSiteAccessible = useSelector((state) =>
+        Boolean(selectSite(state, chosenFilter.siteId)),
+    );
+    const filter = isSiteAccessible ? chosenFilter : {};
+
+    return (
+        <Screen header={<TabHeader title="Events" />}>
+            <EventFilters filter={filter} onChange={setChosenFilter} />
+            <EventList key={getFeedKey(filter)} filter={filter} hasTabBar />
+        </Screen>
+    );
+}

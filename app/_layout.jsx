@@ -1,0 +1,65 @@
+import { Sora_400Regular } from '@expo-google-fonts/sora/400Regular';
+import { Sora_600SemiBold } from '@expo-google-fonts/sora/600SemiBold';
+import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
+import { PortalProvider } from '@gorhom/portal';
+import { useFonts } from 'expo-font';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useSelector } from 'react-redux';
+import { ICON_FONTS } from '../components/Icon';
+import Toast from '../components/Toast';
+import { COLORS } from '../constants/colors';
+import { STACK_OPTIONS } from '../constants/navigation';
+import { selectToken } from '../store/session/slice';
+
+export { default as ErrorBoundary } from '../components/CrashScreen';
+
+// A deep link opens above the tabs, so Back always has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };
+
+const FONT_FILES = { Sora_400Regular, Sora_600SemiBold, Sora_700Bold, ...ICON_FONTS };
+
+export default function RootLayout() {
+    const isSignedIn = useSelector(selectToken) !== null;
+    const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+    const isReady = areFontsLoaded || fontError !== null;
+
+    useEffect(() => {
+        if (isReady) SplashScreen.hide();
+    }, [isReady]);
+
+    if (!isReady) return null;
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <KeyboardProvider>
+                <ThemeProvider value={DarkTheme}>
+                    <StatusBar style="light" />
+                    <View style={styles.root}>
+                        <PortalProvider>
+                            <Stack screenOptions={STACK_OPTIONS}>
+                                <Stack.Protected guard={isSignedIn}>
+                                    <Stack.Screen name="(tabs)" />
+                                    <Stack.Screen name="sites/new" />
+                                    <Stack.Screen name="sites/[siteId]" />
+                                </Stack.Protected>
+                                <Stack.Protected guard={!isSignedIn}>
+                                    <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
+                                </Stack.Protected>
+                            </Stack>
+                        </PortalProvider>
+                    </View>
+                    <Toast />
+                </ThemeProvider>
+            </KeyboardProvider>
+        </GestureHandlerRootView>
+    );
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.screen },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../components/AppText';
+import BrandMark from '../components/BrandMark';
+import Button from '../components/Button';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import ScrollContent from '../components/ScrollContent';
+import { COLORS } from '../constants/colors';
+import { RADII } from '../constants/layout';
+import { selectIsSigningIn, selectSignInError, signInRequested } from '../store/session/slice';
+
+export default function SignInScreen() {
+    const dispatch = useDispatch();
+    const isSigningIn = useSelector(selectIsSigningIn);
+    const errorMessage = useSelector(selectSignInError);
+
+    return (
+        <Screen>
+            <ScrollContent gap={16}>
+                <View style={styles.introduction}>
+                    <BrandMark size={96} borderRadius={RADII.sheet} />
+                    <AppText role="heading" variant="display" style={styles.name}>
+                        Palisade
+                    </AppText>
+                    <AppText variant="lead" color={COLORS.secondaryText}>
+                        Arm cameras, open gates and see who is on site, from anywhere.
+                    </AppText>
+                </View>
+                {errorMessage && (
+                    <Notice
+                        icon="alert-circle"
+                        color={COLORS.error}
+                        title="You are not signed in"
+                        message={errorMessage}
+                    />
+                )}
+                <Button
+                    label={errorMessage ? 'Try again' : 'Sign in'}
+                    isLoading={isSigningIn}
+                    onPress={() => dispatch(signInRequested())}
+                />
+                <AppText variant="small" color={COLORS.secondaryText} isCentered>
+                    Use the work account your invitation was sent to.
+                </AppText>
+            </ScrollContent>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    introduction: { flexGrow: 1, justifyContent: 'center', paddingVertical: 24 },
+    name: { marginTop: 22, marginBottom: 6 },
+});

@@ -1,0 +1,41 @@
+import { useSelector } from 'react-redux';
+import { COLORS } from '../../constants/colors';
+import { useNow } from '../../hooks/useNow';
+import { useSiteDevices } from '../../hooks/useSiteDevices';
+import { selectCommandFailure } from '../../store/commands/slice';
+import { isRecorder } from '../../utils/devices';
+import { describeCause } from '../../utils/events/describeCause';
+import { joinParts } from '../../utils/text';
+import { formatPastTime } from '../../utils/time';
+import AppText from '../AppText';
+
+function describeUnknownState(recorders) {
+    if (recorders.some((recorder) => recorder.isOffline)) return 'The recorder is offline';
+    if (recorders.some((recorder) => recorder.state === 'unknown')) return 'Not heard from yet';
+    return 'Waiting for an update';
+}
+
+function describeState(site, recorders, now) {
+    if (site.cctvCount === 0) return 'No recorder paired';
+    if (site.cctvState === 'arming' || site.cctvState === 'disarming')
+        return 'Waiting for the recorder';
+    if (site.cctvState === 'unknown') return describeUnknownState(recorders);
+    return joinParts(
+        `Since ${formatPastTime(site.cctvChangedAt, site.timeZone, now)}`,
+        describeCause({ ...site.cctvCause, deviceType: 'cctv' }),
+    );
+}
+
+export default function CctvCaption({ site }) {
+    const now = useNow();
+    const recorders = useSiteDevices(site.id, isRecorder);
+    const failureMessage = useSelector((state) =>
+        recorders.map(({ id }) => selectCommandFailure(state, id)).find(Boolean),
+    );
+
+    return (
+        <AppText variant="caption" color={failureMessage ? COLORS.warning : COLORS.secondaryText}>
+            {failureMessage ?? describeState(site, recorders, now)}
+        </AppText>
+    );
+}

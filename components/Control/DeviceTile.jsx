@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { TOUCH_TARGET } from '../../constants/layout';
+import { selectDevice } from '../../store/devices/slice';
+import { selectSite } from '../../store/sites/slice';
+import { getDeviceAppearance, isRecorder } from '../../utils/devices';
+import AppText from '../AppText';
+import Card from '../Card';
+import DeviceControl from '../Devices/DeviceControl';
+import DeviceNote from '../Devices/DeviceNote';
+import IconBadge from '../IconBadge';
+import Touchable from '../Touchable';
+
+function DeviceTile({ siteId, deviceId }) {
+    const device = useSelector((state) => selectDevice(state, siteId, deviceId));
+    const invertColours = useSelector((state) => selectSite(state, siteId)?.invertColours);
+    if (!device) return null;
+    const { icon, color, label } = getDeviceAppearance(device, invertColours);
+
+    return (
+        <Card role="group" aria-label={device.name} style={styles.tile}>
+            <View style={styles.state}>
+                <Touchable
+                    aria-label={`${device.name}, ${label}`}
+                    accessibilityHint="Shows details and history"
+                    onPress={() => router.push(`/sites/${siteId}/devices/${deviceId}`)}
+                    style={styles.summary}
+                >
+                    <IconBadge icon={icon} color={color} />
+                    <View style={styles.text}>
+                        <AppText variant="bodyStrong" numberOfLines={2}>
+                            {device.name}
+                        </AppText>
+                        <AppText variant="captionStrong" color={color}>
+                            {label}
+                        </AppText>
+                    </View>
+                </Touchable>
+                <DeviceNote device={device} />
+            </View>
+            {!isRecorder(device) && <DeviceControl device={device} isSmall />}
+        </Card>
+    );
+}
+
+export default memo(DeviceTile);
+
+const styles = StyleSheet.create({
+    tile: { flexGrow: 1, justifyContent: 'space-between', gap: 10, padding: 11 },
+    state: { gap: 6 },
+    summary: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
+    text: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { COLORS } from '../../constants/colors';
+import { RADII } from '../../constants/layout';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { selectIsOnline } from '../../store/connection/slice';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+
+export default function QuickAction({ icon, label, onPress }) {
+    const isOnline = useSelector(selectIsOnline);
+    const isCompact = useIsCompact();
+    return (
+        <Touchable
+            disabled={!isOnline}
+            onPress={onPress}
+            style={[styles.action, isCompact && styles.compact]}
+        >
+            <Icon name={icon} size={22} color={COLORS.actionText} />
+            <AppText variant="smallStrong" isCentered={isCompact} style={styles.label}>
+                {label}
+            </AppText>
+        </Touchable>
+    );
+}
+
+const styles = StyleSheet.create({
+    action: {
+        flex: 1,
+        minHeight: 56,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 7,
+        marginTop: 12,
+        paddingHorizontal: 10,
+        borderRadius: RADII.capsule,
+        borderWidth: 1,
+        borderColor: COLORS.border,
+        backgroundColor: COLORS.card,
+    },
+    compact: {
+        flexDirection: 'column',
+        justifyContent: 'flex-start',
+        gap: 4,
+        paddingHorizontal: 4,
+        paddingVertical: 10,
+        borderRadius: RADII.card,
+    },
+    label: { flexShrink: 1 },
+});

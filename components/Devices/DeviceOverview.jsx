@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/layout';
+import { useGetDeviceQuery } from '../../store/devices/endpoints';
+import { getDeviceAppearance } from '../../utils/devices';
+import AppText from '../AppText';
+import StateRing from '../StateRing';
+import DeviceControl from './DeviceControl';
+import DeviceNote from './DeviceNote';
+import DeviceReadings from './DeviceReadings';
+
+// Heartbeats change the readings without a socket message.
+const READING_POLL_OPTIONS = { pollingInterval: 30_000, refetchOnMountOrArgChange: true };
+
+export default function DeviceOverview({ site, device }) {
+    useGetDeviceQuery({ siteId: site.id, deviceId: device.id }, READING_POLL_OPTIONS);
+    const { icon, color, label } = getDeviceAppearance(device, site.invertColours);
+
+    return (
+        <View style={styles.overview}>
+            <View style={styles.state}>
+                <StateRing icon={icon} color={color} size={120} />
+                <AppText
+                    variant={device.state === 'unknown' ? 'title' : 'headline'}
+                    color={color}
+                    isCentered
+                >
+                    {label}
+                </AppText>
+                <DeviceNote device={device} isCentered />
+            </View>
+            <DeviceControl device={device} />
+            <DeviceReadings device={device} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    overview: { gap: GAP + 2 },
+    state: { alignItems: 'center', gap: 6, paddingBottom: 6 },
+});

@@ -1,0 +1,100 @@
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
+import { useFeed } from '../../hooks/useFeed';
+import { useListPadding } from '../../hooks/useListPadding';
+import { useNow } from '../../hooks/useNow';
+import { selectSite } from '../../store/sites/slice';
+import { formatCount } from '../../utils/text';
+import { formatDay, getPhoneTimeZone } from '../../utils/time';
+import Button from '../Button';
+import GroupItem from '../GroupItem';
+import PullToRefresh from '../PullToRefresh';
+import SectionLabel from '../SectionLabel';
+import EventListFooter from './EventListFooter';
+import EventRow from './EventRow';
+
+// Scrolled further than this, the user is reading, and new events wait behind a button.
+const READING_OFFSET = 40;
+
+export default function EventList({ filter, header, hasTabBar = false }) {
+    const feed = useFeed(filter);
+    const store = useStore();
+    const now = useNow();
+    const padding = useListPadding({ hasTabBar });
+    const listRef = useRef(null);
+    const [anchorEventId, setAnchorEventId] = useState(null);
+
+    const withheldCount = anchorEventId
+        ? Math.max(
+              0,
+              feed.events.findIndex(({ id }) => id === anchorEventId),
+          )
+        : 0;
+    const events = withheldCount > 0 ? feed.events.slice(withheldCount) : feed.events;
+
+    function handleScroll({ nativeEvent }) {
+        const isReading = nativeEvent.contentOffset.y > READING_OFFSET;
+        setAnchorEventId(isReading ? events[0]?.id : null);
+    }
+
+    function handleShowNewEvents() {
+        listRef.current.scrollToOffset({ offset: 0, animated: false });
+        setAnchorEventId(null);
+    }
+
+    function getDayLabel(event) {
+        if (!event) return undefined;
+        const timeZone = selectSite(store.getState(), event.siteId)?.timeZone ?? getPhoneTimeZone();
+        return formatDay(event.at, timeZone, now);
+    }
+
+    function renderEvent({ item: event, index }) {
+        const dayLabel = getDayLabel(event);
+        const isFirst = dayLabel !== getDayLabel(events[index - 1]);
+        return (
+            <>
+                {isFirst && <SectionLabel>{dayLabel}</SectionLabel>}
+                <GroupItem isFirst={isFirst} isLast={dayLabel !== getDayLabel(events[index + 1])}>
+                    <EventRow event={event} hasSiteName={!filter.siteId} />
+                </GroupItem>
+            </>
+        );
+    }
+
+    return (
+        <View style={styles.fill}>
+            <FlatList
+                ref={listRef}
+                role="list"
+                aria-label="Events"
+                data={events}
+                renderItem={renderEvent}
+                windowSize={7}
+                contentContainerStyle={padding}
+                onScroll={handleScroll}
+                scrollEventThrottle={100}
+                onEndReached={feed.loadNextPage}
+                refreshControl={<PullToRefresh onRefresh={feed.reload} />}
+                ListHeaderComponent={header}
+                ListFooterComponent={<EventListFooter feed={feed} />}
+                ListFooterComponentStyle={styles.footer}
+            />
+            {withheldCount > 0 && (
+                <Button
+                    label={formatCount(withheldCount, 'new event')}
+                    icon="arrow-up"
+                    isSmall
+                    onPress={handleShowNewEvents}
+                    style={styles.newEventsButton}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    footer: { flexGrow: 1, paddingTop: 16 },
+    newEventsButton: { position: 'absolute', top: 8, alignSelf: 'center', paddingHorizontal: 18 },
+});

@@ -1,0 +1,62 @@
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { shallowEqual, useSelector } from 'react-redux';
+import { COLORS } from '../../constants/colors';
+import { selectSite } from '../../store/sites/slice';
+import { describeEvent } from '../../utils/events/describeEvent';
+import { joinParts } from '../../utils/text';
+import { formatForeignTimeZone, formatTime } from '../../utils/time';
+import AppText from '../AppText';
+import Row from '../Row';
+
+const NEW_EVENT_AGE_MS = 5000;
+
+function selectSiteAppearance(state, siteId) {
+    const site = selectSite(state, siteId);
+    return site && { name: site.name, timeZone: site.timeZone, invertColours: site.invertColours };
+}
+
+function EventRow({ event, hasSiteName }) {
+    const site = useSelector((state) => selectSiteAppearance(state, event.siteId), shallowEqual);
+    const [isNew] = useState(() => Date.now() - new Date(event.at) < NEW_EVENT_AGE_MS);
+    if (!site) return null;
+
+    const { title, cause, note, icon, color } = describeEvent(event, site);
+    const time = (
+        <AppText variant="caption" color={COLORS.secondaryText} isTabular style={styles.time}>
+            {formatTime(event.at, site.timeZone)}
+        </AppText>
+    );
+    const subtitle = joinParts(
+        cause,
+        hasSiteName && site.name,
+        formatForeignTimeZone(event.at, site.timeZone),
+    );
+
+    return (
+        <Animated.View entering={isNew ? FadeInUp : undefined}>
+            <Row
+                accessible
+                role="listitem"
+                icon={icon}
+                iconColor={color}
+                title={title}
+                subtitle={subtitle}
+                trailing={time}
+            >
+                {Boolean(note) && (
+                    <AppText variant="caption" color={color}>
+                        {note}
+                    </AppText>
+                )}
+            </Row>
+        </Animated.View>
+    );
+}
+
+export default memo(EventRow);
+
+const styles = StyleSheet.create({
+    time: { alignSelf: 'flex-start', marginTop: 2 },
+});

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { COLORS } from '../../constants/colors';
+import { useNow } from '../../hooks/useNow';
+import { selectSite } from '../../store/sites/slice';
+import { getCctvAppearance } from '../../utils/devices';
+import { capitalize } from '../../utils/text';
+import { formatAge } from '../../utils/time';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Card from '../Card';
+import IconBadge from '../IconBadge';
+import EntranceSummary from './EntranceSummary';
+
+function SiteCard({ siteId }) {
+    const site = useSelector((state) => selectSite(state, siteId));
+    const now = useNow();
+    if (!site) return null;
+    const { icon, color, label } = getCctvAppearance(site);
+
+    return (
+        <Card onPress={() => router.push(`/sites/${siteId}`)} style={styles.card}>
+            <View style={styles.row}>
+                <IconBadge icon={icon} color={color} />
+                <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
+                    {site.name}
+                </AppText>
+                <Badge label={label} color={color} />
+            </View>
+            <View style={styles.row}>
+                <EntranceSummary site={site} />
+                <AppText variant="caption" color={COLORS.secondaryText}>
+                    {site.lastEventAt
+                        ? capitalize(formatAge(site.lastEventAt, now))
+                        : 'No events yet'}
+                </AppText>
+            </View>
+        </Card>
+    );
+}
+
+export default memo(SiteCard);
+
+const styles = StyleSheet.create({
+    card: { gap: 12 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    name: { flex: 1 },
+});
