@@ -1,0 +1,67 @@
+import { capture } from '../support/capture';
+import { expect, test } from '../support/fixtures';
+
+test('sign-in', async ({ phone, page }) => {
+    await page.goto('/');
+    await expect(phone.getButton('Sign in')).toBeVisible();
+    await capture(phone, 'sign-in');
+
+    await page.route('**/auth/provider', (route) => route.abort());
+    await phone.getButton('Sign in').click();
+    await expect(phone.getButton('Try again')).toBeVisible();
+    await capture(phone, 'sign-in-error');
+});
+
+test('site list', async ({ phone }) => {
+    await phone.signIn('admin');
+    await expect(phone.getText('Yard A')).toBeVisible();
+    await capture(phone, 'sites');
+});
+
+test('site list while loading and after a failure', async ({ phone, page }) => {
+    await page.route('**/sites', () => {});
+    await phone.signIn('admin');
+    await capture(phone, 'sites-loading');
+
+    await page.context().setOffline(true);
+    await expect(phone.getText('Could not load your sites')).toBeVisible();
+    await capture(phone, 'sites-error');
+});
+
+test('site list without an invitation', async ({ phone }) => {
+    await phone.signIn('visitor@example.com');
+    await expect(phone.getText('Ask for an invitation')).toBeVisible();
+    await capture(phone, 'sites-uninvited');
+});
+
+test('adding a site', async ({ phone, page }) => {
+    await phone.signIn('newAdmin');
+    await expect(phone.getText('No sites yet – add one')).toBeVisible();
+    await capture(phone, 'sites-empty');
+
+    await phone.getButton('Add site').first().click();
+    await phone.getButton('Save').click();
+    await capture(phone, 'site-form-error');
+
+    await page.getByRole('button', { name: 'Time zone' }).click();
+    await capture(phone, 'site-form-time-zone');
+
+    await phone.getButton('Close sheet').click();
+    await page
+        .getByLabel('Name', { exact: true })
+        .fill('Northumberland Industrial Estate Overflow Storage Compound B');
+    await phone.getButton('Save').click();
+    await phone.openSite('Northumberland');
+    await expect(phone.getText('Pair your first device')).toBeVisible();
+    await capture(phone, 'control-empty');
+});
+
+test('editing a site', async ({ phone }) => {
+    await phone.signIn('admin');
+    await phone.openSite('Yard A');
+    await phone.openMenuItem('Edit site');
+    await capture(phone, 'site-form');
+
+    await phone.getButton('Delete site').click();
+    await capture(phone, 'site-delete');
+});

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+// Tests set a value with `fireEvent(picker, 'select', date)`.
+function FakeDateTimePicker({ visible, title, onChange, onClose, ...pickerProps }) {
+    function handleSelect(date) {
+        onChange(date);
+        onClose();
+    }
+    return visible ? (
+        <View aria-label={`${title} picker`} onSelect={handleSelect} {...pickerProps} />
+    ) : null;
+}
+
+function FakeWebView(webViewProps) {
+    return <View testID="web-view" {...webViewProps} />;
+}
+
+export function createFakeServices(apiUrl) {
+    return {
+        apiUrl,
+        signInWithProvider: jest.fn(async () => ({
+            authorizationCode: 'code',
+            codeVerifier: 'verifier',
+            redirectUri: 'com.palisade.control://sign-in',
+        })),
+        shareText: jest.fn(async () => {}),
+        DateTimePicker: FakeDateTimePicker,
+        WebView: FakeWebView,
+    };
+}

@@ -1,0 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Presses the element once it exists and is enabled. */
+export async function press(name, role = 'button') {
+    fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function typeInto(label, text) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Chooses `date` in the open date and time picker. */
+export async function pickDate(date) {
+    fireEvent(await screen.findByLabelText(/ picker$/), 'select', new Date(date));
+}
