@@ -66,6 +66,7 @@ export function startDeviceConsumer(context) {
         const topics = MESSAGE_TYPES.map((messageType) => getDeviceTopic('+', messageType));
         client.subscribe(topics, { qos: 1 }, (error) => {
             if (error) logger.error({ err: error }, 'Subscription to device topics failed');
+            else logger.info('Subscribed to device topics');
         });
     });
 
