@@ -4,13 +4,15 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { buildValidator } from './buildValidator.js';
 import authentication from './plugins/authentication.js';
-import errors from './plugins/errors.js';
+import errors, { sendError } from './plugins/errors.js';
 import openApi from './plugins/openApi.js';
 import rateLimit from './plugins/rateLimit.js';
 import realtime from './plugins/realtime.js';
 import siteAccess from './plugins/siteAccess.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
+// Limits the time to receive a request, not the time to send its response.
+const REQUEST_TIMEOUT_MS = 30_000;
 
 /**
  * @param context Every outside dependency:
@@ -21,6 +23,8 @@ export async function buildApp(context, extraPlugins = []) {
     const app = Fastify({
         loggerInstance: context.logger,
         bodyLimit: BODY_LIMIT_BYTES,
+        requestTimeout: REQUEST_TIMEOUT_MS,
+        frameworkErrors: sendError,
         schemaController: { compilersFactory: { buildValidator } },
     });
     app.decorate('context', context);

@@ -13,6 +13,7 @@ const FORMATS = {
 };
 
 const textSchema = { type: 'string', minLength: 1 };
+const networksSchema = { type: 'string', format: 'comma-separated-cidrs' };
 
 const settingsSchema = createObjectSchema(
     {
@@ -28,7 +29,8 @@ const settingsSchema = createObjectSchema(
     },
     {
         OIDC_CLIENT_SECRET: { type: 'string' },
-        RTSP_ALLOWED_NETWORKS: { type: 'string', format: 'comma-separated-cidrs', default: '' },
+        RTSP_ALLOWED_NETWORKS: { ...networksSchema, default: '' },
+        TRUSTED_PROXIES: { ...networksSchema, default: '127.0.0.0/8,::1/128' },
         HOST: { ...textSchema, default: '127.0.0.1' },
         PORT: { type: 'integer', minimum: 0, maximum: 65535, default: 3000 },
     },
@@ -66,6 +68,7 @@ export function readSettings(environment) {
         adminEmails: splitList(values.ADMIN_EMAILS),
         secretKey: Buffer.from(values.SECRET_KEY, 'hex'),
         rtspAllowedNetworks: splitList(values.RTSP_ALLOWED_NETWORKS),
+        trustedProxies: splitList(values.TRUSTED_PROXIES),
         host: values.HOST,
         port: values.PORT,
     };

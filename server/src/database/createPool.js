@@ -1,6 +1,8 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 3000;
+// PostgreSQL enforces it on a slow statement, and the client on a connection that has gone silent.
+const QUERY_TIMEOUT_MS = 6000;
 // A hung instance would otherwise keep a site's row lock, and block every device report behind it.
 const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
 
@@ -8,6 +10,8 @@ export function createPool(databaseUrl, logger) {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        statement_timeout: QUERY_TIMEOUT_MS,
+        query_timeout: QUERY_TIMEOUT_MS,
         idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
         // Queries started together on one client share a round trip, and still run in order.
         pipeline: true,

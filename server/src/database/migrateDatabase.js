@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { Logger, runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
 export async function migrateDatabase(databaseUrl, logger) {
     await runMigrations({
         connectionString: databaseUrl,
@@ -9,7 +11,7 @@ export async function migrateDatabase(databaseUrl, logger) {
     });
     await runner({
         databaseUrl,
-        dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+        dir: MIGRATIONS_DIRECTORY,
         migrationsTable: 'migrations',
         direction: 'up',
         logger,

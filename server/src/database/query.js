@@ -1,4 +1,6 @@
 import { camelCase, mapKeys, memoize, uniqueId } from 'lodash-es';
+import { DomainError } from '../errors.js';
+import { rethrowDriverError } from './errors.js';
 
 // A named statement is parsed once for each connection.
 const getStatementName = memoize(() => uniqueId('statement_'));
@@ -10,7 +12,9 @@ const getFieldName = memoize(camelCase);
  * @param text Constant SQL. Every variable goes in `values`.
  */
 export async function queryRows(database, text, values = []) {
-    const { rows } = await database.query({ name: getStatementName(text), text, values });
+    const { rows } = await database
+        .query({ name: getStatementName(text), text, values })
+        .catch(rethrowDriverError);
     return rows.map((row) => mapKeys(row, (value, columnName) => getFieldName(columnName)));
 }
 
@@ -21,16 +25,24 @@ export async function queryRow(database, text, values) {
 }
 
 export async function runTransaction(pool, runQueries) {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(rethrowDriverError);
+    const runStatement = (text) => client.query(text).catch(rethrowDriverError);
+    // After any failure but a refusal, the client's state is unknown and queries can still be
+    // running on it. Closing its connection also rolls the transaction back.
+    let shouldDestroyClient = true;
     try {
-        await client.query('BEGIN');
-        const result = await runQueries(client);
-        await client.query('COMMIT');
+        // Pipelined: the first queries follow BEGIN without waiting for its response.
+        const [, result] = await Promise.all([runStatement('BEGIN'), runQueries(client)]);
+        await runStatement('COMMIT');
+        shouldDestroyClient = false;
         return result;
     } catch (error) {
-        await client.query('ROLLBACK');
+        if (error instanceof DomainError) {
+            await runStatement('ROLLBACK');
+            shouldDestroyClient = false;
+        }
         throw error;
     } finally {
-        client.release();
+        client.release(shouldDestroyClient);
     }
 }

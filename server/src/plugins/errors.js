@@ -1,5 +1,11 @@
 import fastifyPlugin from 'fastify-plugin';
-import { createInvalidError, createNotFoundError, DomainError } from '../errors.js';
+import { DatabaseUnavailableError } from '../database/errors.js';
+import {
+    createInvalidError,
+    createNotFoundError,
+    createUnavailableError,
+    DomainError,
+} from '../errors.js';
 
 const STATUS_BY_ERROR_CODE = {
     invalid: 400,
@@ -23,10 +29,20 @@ function convertValidationError(error) {
 
 function convertToDomainError(error) {
     if (error instanceof DomainError) return error;
+    if (error instanceof DatabaseUnavailableError) {
+        return createUnavailableError('The server cannot reach its database. Try again shortly.');
+    }
     if (error.validation) return convertValidationError(error);
     if (error.statusCode === 413) return new DomainError('tooLarge', 'The request is too large.');
     if (error.statusCode < 500) return createInvalidError('The request is not valid.');
     return new DomainError('internal', 'Something went wrong on the server. Try again.');
+}
+
+export function sendError(error, request, reply) {
+    const { errorCode, message, field } = convertToDomainError(error);
+    const status = STATUS_BY_ERROR_CODE[errorCode];
+    if (status >= 500) request.log.error({ err: error }, 'Request failed');
+    return reply.code(status).send({ errorCode, message, field });
 }
 
 export default fastifyPlugin(async function registerErrorHandlers(app) {
@@ -36,11 +52,7 @@ export default fastifyPlugin(async function registerErrorHandlers(app) {
         body === '' ? done(null, undefined) : parseJson(request, body, done),
     );
 
-    app.setErrorHandler((error, request, reply) => {
-        const { errorCode, message, field } = convertToDomainError(error);
-        if (errorCode === 'internal') request.log.error({ err: error }, 'Request failed');
-        return reply.code(STATUS_BY_ERROR_CODE[errorCode]).send({ errorCode, message, field });
-    });
+    app.setErrorHandler(sendError);
 
     app.setNotFoundHandler(() => {
         throw createNotFoundError('There is nothing at this address.');

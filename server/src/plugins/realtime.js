@@ -11,6 +11,7 @@ export default fastifyPlugin(async function registerRealtime(app) {
     let listener;
     const socketServer = createSocketServer(app.server, {
         context: app.context,
+        authenticateClient: app.authenticateClient,
         isListening: () => listener.isListening(),
     });
     messageHandlers.add(socketServer.deliverMessage);

@@ -1,6 +1,6 @@
 import { Server } from 'socket.io';
 import { authenticateToken } from '../auth/sessions.js';
-import { DomainError } from '../errors.js';
+import { createHandshakeGuard } from './createHandshakeGuard.js';
 import { getSessionRoom, getSiteRoom, getUserRoom } from './messages.js';
 import { readReplay } from './readReplay.js';
 
@@ -8,10 +8,7 @@ import { readReplay } from './readReplay.js';
 const PING_INTERVAL_MS = 8000;
 const PING_TIMEOUT_MS = 6000;
 const MAX_HANDSHAKE_BYTES = 1024 * 1024;
-
-function createHandshakeError({ message, errorCode }) {
-    return Object.assign(new Error(message), { data: { errorCode } });
-}
+const HANDSHAKE_TIMEOUT_MS = 10_000;
 
 /** An event's notification can arrive during or after the replay that included the event. */
 function isReplayed(socket, { name, payload }) {
@@ -31,9 +28,10 @@ function applyMessage({ name, payload }, recipients) {
     if (name === 'session:ended') recipients.disconnectSockets(true);
 }
 
-export function createSocketServer(httpServer, { context, isListening }) {
+export function createSocketServer(httpServer, { context, authenticateClient, isListening }) {
     const io = new Server(httpServer, {
         serveClient: false,
+        connectTimeout: HANDSHAKE_TIMEOUT_MS,
         pingInterval: PING_INTERVAL_MS,
         pingTimeout: PING_TIMEOUT_MS,
         maxHttpBufferSize: MAX_HANDSHAKE_BYTES,
@@ -48,18 +46,6 @@ export function createSocketServer(httpServer, { context, isListening }) {
             isReplayed(io.sockets.sockets.get(id), message),
         );
         applyMessage(message, io.to(message.room).except(excludedIds));
-    }
-
-    async function authenticateSocket(socket, next) {
-        try {
-            await authenticateToken(context, socket.handshake.auth.token);
-            next();
-        } catch (error) {
-            if (error instanceof DomainError) return next(createHandshakeError(error));
-            context.logger.error({ err: error }, 'Socket handshake failed');
-            // A client retries after a closed transport, and never after a refused handshake.
-            socket.conn.close();
-        }
     }
 
     async function synchronizeSocket(socket) {
@@ -95,7 +81,7 @@ export function createSocketServer(httpServer, { context, isListening }) {
         }
     }
 
-    io.use(authenticateSocket);
+    io.use(createHandshakeGuard({ authenticateClient, logger: context.logger }));
     io.on('connection', synchronizeSocket);
 
     // Closing the transport, not the socket, makes each client reconnect and replay.

@@ -51,6 +51,18 @@ test('a malformed id answers 400', async () => {
     assert.deepEqual([status, body.field], [400, 'siteId']);
 });
 
+for (const [description, path] of [
+    ['an invalid escape sequence', '/sites/%zz'],
+    ['an overlong parameter', `/sites/${'x'.repeat(2000)}`],
+]) {
+    test(`a path with ${description} answers 400 in the common format`, async () => {
+        assert.deepEqual(await createClient(server).get(path), {
+            status: 400,
+            body: { errorCode: 'invalid', message: 'The request is not valid.' },
+        });
+    });
+}
+
 test('an unknown route answers 404', async () => {
     const { status, body } = await createClient(server).get('/absent');
 
@@ -73,8 +85,11 @@ test('a database outage neither signs the user out nor shows its cause', async (
     await startDatabaseOutage(server);
 
     assert.deepEqual(await user.get('/me'), {
-        status: 500,
-        body: { errorCode: 'internal', message: 'Something went wrong on the server. Try again.' },
+        status: 503,
+        body: {
+            errorCode: 'unavailable',
+            message: 'The server cannot reach its database. Try again shortly.',
+        },
     });
 });
 

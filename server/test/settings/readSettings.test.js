@@ -28,6 +28,7 @@ const INVALID_VALUES = [
     ['ADMIN_EMAILS', 'owner@example.com; deputy@example.com'],
     ['SECRET_KEY', 'abcd'],
     ['RTSP_ALLOWED_NETWORKS', '10.0.0.0/8, 192.168.1.0'],
+    ['TRUSTED_PROXIES', 'proxy.example.com'],
     ['HOST', ''],
     ['PORT', '70000'],
 ];
