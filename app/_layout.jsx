@@ -1,17 +1,17 @@
 import { Sora_400Regular } from '@expo-google-fonts/sora/400Regular';
 import { Sora_600SemiBold } from '@expo-google-fonts/sora/600SemiBold';
 import { Sora_700Bold } from '@expo-google-fonts/sora/700Bold';
-import { PortalProvider } from '@gorhom/portal';
 import { useFonts } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { ICON_FONTS } from '../components/Icon';
+import OverlayProvider from '../components/OverlayProvider';
 import Toast from '../components/Toast';
 import { COLORS } from '../constants/colors';
 import { STACK_OPTIONS } from '../constants/navigation';
@@ -39,20 +39,18 @@ export default function RootLayout() {
             <KeyboardProvider>
                 <ThemeProvider value={DarkTheme}>
                     <StatusBar style="light" />
-                    <View style={styles.root}>
-                        <PortalProvider>
-                            <Stack screenOptions={STACK_OPTIONS}>
-                                <Stack.Protected guard={isSignedIn}>
-                                    <Stack.Screen name="(tabs)" />
-                                    <Stack.Screen name="sites/new" />
-                                    <Stack.Screen name="sites/[siteId]" />
-                                </Stack.Protected>
-                                <Stack.Protected guard={!isSignedIn}>
-                                    <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
-                                </Stack.Protected>
-                            </Stack>
-                        </PortalProvider>
-                    </View>
+                    <OverlayProvider>
+                        <Stack screenOptions={STACK_OPTIONS}>
+                            <Stack.Protected guard={isSignedIn}>
+                                <Stack.Screen name="(tabs)" />
+                                <Stack.Screen name="sites/new" />
+                                <Stack.Screen name="sites/[siteId]" />
+                            </Stack.Protected>
+                            <Stack.Protected guard={!isSignedIn}>
+                                <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
+                            </Stack.Protected>
+                        </Stack>
+                    </OverlayProvider>
                     <Toast />
                 </ThemeProvider>
             </KeyboardProvider>

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { COLORS } from '../constants/colors';
 import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useIsTopOverlay } from '../hooks/useIsTopOverlay';
 
 const OPEN_TIMING = { duration: 300, easing: Easing.out(Easing.cubic) };
 const CLOSE_TIMING = { duration: 250, easing: Easing.in(Easing.cubic) };
@@ -16,6 +17,7 @@ const CLOSE_TIMING = { duration: 250, easing: Easing.in(Easing.cubic) };
 function OverlayLayer({ visible, onClose, renderContent }) {
     const progress = useSharedValue(0);
     const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+    const isTopOverlay = useIsTopOverlay(visible);
     useHardwareBack(onClose);
 
     useEffect(() => {
@@ -25,8 +27,7 @@ function OverlayLayer({ visible, onClose, renderContent }) {
 
     return (
         <View
-            aria-modal={visible}
-            aria-hidden={!visible}
+            aria-hidden={!isTopOverlay}
             style={[StyleSheet.absoluteFill, !visible && styles.closing]}
         >
             <Animated.View style={[styles.backdrop, backdropStyle]}>
