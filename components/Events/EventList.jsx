@@ -67,7 +67,7 @@ export default function EventList({ filter, header, hasTabBar = false }) {
             <FlatList
                 ref={listRef}
                 role="list"
-                aria-label="Events"
+                aria-label="Event list"
                 data={events}
                 renderItem={renderEvent}
                 windowSize={7}

@@ -4,6 +4,11 @@ import { runCleanupCallbacks } from './cleanup';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Real sockets and timers update the app at any moment, so updates cannot all be inside `act`.
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
     await runCleanupCallbacks();
     await AsyncStorage.clear();

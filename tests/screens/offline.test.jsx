@@ -1,0 +1,125 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { commandRequested } from '../../store/commands/slice';
+import { press } from '../support/interactions';
+import { buildDevice, buildRecorder, buildSite } from '../support/records';
+import { launchApp, renderApp } from '../support/renderApp';
+
+const BANNER_TEXT = 'Offline – showing last known states';
+
+async function openControl() {
+    const site = buildSite();
+    const gate = buildDevice(site, { state: 'open' });
+    const path = `/sites/${site.id}`;
+    const app = await renderApp({ path, sites: [site], devices: [buildRecorder(site), gate] });
+    await screen.findByRole('button', { name: 'Close Main gate', disabled: false });
+    return { ...app, site, gate, path };
+}
+
+async function disconnect({ backend }) {
+    backend.realtime.setReachable(false);
+    await screen.findByText(BANNER_TEXT);
+}
+
+async function reconnect({ backend, waitForConnectionStatus }) {
+    backend.realtime.setReachable(true);
+    await waitForConnectionStatus('online');
+}
+
+test('check 10: an unreachable server shows the banner and disables the commands', async () => {
+    await disconnect(await openControl());
+
+    expect(screen.getByRole('button', { name: 'Arm' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Close Main gate' })).toBeDisabled();
+});
+
+test('losing the network shows the banner without waiting for the socket', async () => {
+    await openControl();
+    const [[handleNetworkState]] = addNetworkStateListener.mock.calls;
+
+    act(() => handleNetworkState({ isConnected: false }));
+
+    expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
+});
+
+test('a command requested while offline is not sent after reconnecting', async () => {
+    const app = await openControl();
+    await disconnect(app);
+
+    act(() => void app.store.dispatch(commandRequested({ siteId: app.site.id, action: 'arm' })));
+    await reconnect(app);
+
+    expect(app.backend.getRequests('sendCctvCommand')).toEqual([]);
+});
+
+test('states that changed while offline are shown after reconnecting', async () => {
+    const app = await openControl();
+    await disconnect(app);
+
+    app.backend.updateDevice(app.gate, { state: 'closed' });
+    await reconnect(app);
+
+    expect(await screen.findByRole('button', { name: 'Main gate, Closed' })).toBeOnTheScreen();
+});
+
+test('a lock stays disabled after reconnecting until its state has been reloaded', async () => {
+    const app = await openControl();
+    await disconnect(app);
+
+    app.backend.handlers.listDevices = () => new Promise(() => {});
+    await reconnect(app);
+
+    expect(screen.getByRole('button', { name: 'Close Main gate' })).toBeDisabled();
+});
+
+test('a disconnection during arming shows Unknown, with no spinner', async () => {
+    const app = await openControl();
+    app.backend.realtime.setSilent(true);
+    await press('Arm');
+    await waitFor(() =>
+        expect(app.store.getState().sites.byId[app.site.id].cctvState).toBe('arming'),
+    );
+
+    await disconnect(app);
+
+    expect(screen.getByRole('heading', { name: 'Unknown' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { busy: true })).toBeNull();
+});
+
+test('a start without a connection shows the last known states', async () => {
+    const { backend, path, quit } = await openControl();
+    await quit();
+    backend.realtime.setReachable(false);
+
+    launchApp(backend, { path });
+
+    await screen.findByText(BANNER_TEXT);
+    expect(screen.getByRole('button', { name: 'Main gate, Open' })).toBeOnTheScreen();
+});
+
+test('returning to the foreground opens a new socket', async () => {
+    const { backend, waitForConnectionStatus } = await openControl();
+    const handlers = AppState.addEventListener.mock.calls
+        .filter(([type]) => type === 'change')
+        .map(([, handler]) => handler);
+
+    for (const appState of ['background', 'active'])
+        act(() => handlers.forEach((handle) => handle(appState)));
+    await waitForConnectionStatus('online');
+
+    expect(backend.realtime.handshakes).toHaveLength(2);
+});
+
+test("a command expires by the server's clock, not the phone's", async () => {
+    const { backend, store } = await openControl();
+    const serverTime = new Date(Date.now() + 3_600_000);
+    backend.realtime.emit('replay:end', { shouldReloadFeed: false, serverTime });
+    await waitFor(() => expect(store.getState().connection.clockOffsetMs).toBeGreaterThan(60_000));
+
+    await press('Arm');
+    await screen.findByRole('heading', { name: 'Armed' });
+
+    const [{ body }] = backend.getRequests('sendCctvCommand');
+    expect(new Date(body.expiresAt).getTime()).toBeGreaterThan(serverTime.getTime());
+});
