@@ -25,6 +25,7 @@ module.exports = defineConfig({
     projects: [
         { name: 'acceptance', testDir: 'e2e/acceptance' },
         { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+        { name: 'benchmark', testDir: 'e2e/benchmark', timeout: 300_000 },
     ],
     webServer: {
         command: 'npx expo start dev --dev-client --localhost',
