@@ -1,6 +1,7 @@
 import pRetry from 'p-retry';
 import { DomainError } from '../errors.js';
 import { connectToBroker } from './connectToBroker.js';
+import { createMessageLimiter } from './createMessageLimiter.js';
 import { handleDeviceMessage } from './handleDeviceMessage.js';
 import { getDeviceTopic, MESSAGE_TYPES, parseDeviceMessage } from './protocol.js';
 
@@ -22,6 +23,7 @@ function isPermanentError(error) {
 /** Handles device messages one at a time. The broker gets each PUBACK after the commit. */
 export function startDeviceConsumer(context) {
     const { settings, logger } = context;
+    const admitMessage = createMessageLimiter(logger);
     let isStopped = false;
     let lastCompletion = Promise.resolve();
     const client = connectToBroker(settings.mqttUrl, logger, {
@@ -54,7 +56,7 @@ export function startDeviceConsumer(context) {
             return;
         }
         if (retain && message.messageType !== 'availability') return;
-        await handleWithRetries(message, topic);
+        if (await admitMessage(message)) await handleWithRetries(message, topic);
     }
 
     // An error passed to `done` withholds the PUBACK, so the broker delivers the message again.

@@ -1,9 +1,28 @@
+import { queryRow } from '../database/query.js';
 import { booleanSchema, createObjectSchema } from '../schemas.js';
 
 const healthSchema = createObjectSchema({
     isDatabaseConnected: booleanSchema,
     isBrokerConnected: booleanSchema,
+    hasFailingMail: booleanSchema,
 });
+
+async function checkDatabase(pool, logger) {
+    try {
+        // Every job is a mail, and a job is deleted when it succeeds.
+        const { hasFailingMail } = await queryRow(
+            pool,
+            `SELECT EXISTS (
+                 SELECT FROM graphile_worker.jobs
+                 WHERE last_error IS NOT NULL AND attempts < max_attempts
+             ) AS has_failing_mail`,
+        );
+        return { isDatabaseConnected: true, hasFailingMail };
+    } catch (error) {
+        logger.warn({ err: error }, 'Health check failed');
+        return { isDatabaseConnected: false, hasFailingMail: false };
+    }
+}
 
 export default async function registerHealthRoutes(app) {
     const { pool, devicePublisher } = app.context;
@@ -13,13 +32,12 @@ export default async function registerHealthRoutes(app) {
         schema: { operationId: 'getHealth', response: { 200: healthSchema, 503: healthSchema } },
         async handler(request, reply) {
             const health = {
-                isDatabaseConnected: await pool.query('SELECT 1').then(
-                    () => true,
-                    () => false,
-                ),
+                ...(await checkDatabase(pool, request.log)),
                 isBrokerConnected: devicePublisher.isConnected(),
             };
-            return reply.code(Object.values(health).every(Boolean) ? 200 : 503).send(health);
+            // Failing mail must not take an instance out of a load balancer.
+            const isHealthy = health.isDatabaseConnected && health.isBrokerConnected;
+            return reply.code(isHealthy ? 200 : 503).send(health);
         },
     });
 }

@@ -5,6 +5,9 @@ import { waitUntil } from '../../test/support/waitUntil.js';
 
 const OUTPUT_TIMEOUT_MS = 60_000;
 
+const runningChildren = new Set();
+process.once('exit', () => runningChildren.forEach((child) => child.kill('SIGKILL')));
+
 /** Starts a program and collects the lines of its stdout and stderr. */
 export async function startChildProcess(command, commandArguments, options) {
     const child = spawn(command, commandArguments, options);
@@ -14,19 +17,17 @@ export async function startChildProcess(command, commandArguments, options) {
         createInterface({ input }).on('line', (line) => lines.push(line));
     }
 
-    const kill = () => child.kill('SIGKILL');
-    process.once('exit', kill);
-    let isRunning = true;
+    runningChildren.add(child);
+    const isRunning = () => runningChildren.has(child);
     const exitCode = once(child, 'close').then(([code]) => {
-        isRunning = false;
-        process.off('exit', kill);
+        runningChildren.delete(child);
         return code;
     });
 
     function waitForLine(text) {
         const findLine = () => {
             const line = lines.find((candidate) => candidate.includes(text));
-            if (line || isRunning) return line;
+            if (line || isRunning()) return line;
             throw new Error(`${command} exited before printing "${text}":\n${lines.join('\n')}`);
         };
         return waitUntil(findLine, { timeoutMs: OUTPUT_TIMEOUT_MS });
@@ -37,11 +38,11 @@ export async function startChildProcess(command, commandArguments, options) {
         lines,
         waitForLine,
         waitForExitCode: () => exitCode,
-        isRunning: () => isRunning,
+        isRunning,
         sendSignal: (signal) => child.kill(signal),
         /** Ends the process with SIGKILL. */
         async stop() {
-            kill();
+            child.kill('SIGKILL');
             await exitCode;
         },
     };

@@ -1,10 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import moment from 'moment-timezone';
 import { createSession } from '../../src/auth/sessions.js';
 import { saveUser } from '../../src/auth/users.js';
 import { queryRow } from '../../src/database/query.js';
 import { applyReport } from '../../src/devices/applyReport.js';
 import { pairDevice } from '../../src/devices/pairDevice.js';
 import { createManualCause } from '../../src/events/causes.js';
+import { addEntries } from '../../src/schedules/entries.js';
 import { changeSite } from '../../src/sites/changeSite.js';
 import { createSite } from '../../src/sites/createSite.js';
 import { ADMIN_EMAIL } from './serverProcess.js';
@@ -56,6 +58,18 @@ export function insertRule({ pool }, { trigger, triggerEvent, target, action }) 
                             enabled, created_at)
          VALUES ($1, $2, $3, $4, $5, true, now())`,
         [trigger.siteId, trigger.id, triggerEvent, target.id, action],
+    );
+}
+
+/** Adds a weekly entry for the weekday and minute of `at`. */
+export function insertScheduleEntry(context, admin, { site, action, at }) {
+    const input = {
+        weekdays: [moment.utc(at).isoWeekday()],
+        time: moment.utc(at).format('HH:mm'),
+        action,
+    };
+    return changeSite(context, site.id, (transaction) =>
+        addEntries(transaction, input, createManualCause(admin)),
     );
 }
 

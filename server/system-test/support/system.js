@@ -9,6 +9,8 @@ import { connectDeviceClient } from './deviceClient.js';
 import { startMosquitto } from './mosquitto.js';
 import { ADMIN_EMAIL, spawnServer } from './serverProcess.js';
 
+export const SUBSCRIPTION_LOG_TEXT = 'Subscribed to device topics';
+
 /** The context with which `records.js` writes to the database. It publishes no command. */
 function createRecordContext(databaseUrl, logger) {
     return {
@@ -58,7 +60,7 @@ export async function startSystem({ serials } = {}) {
     /** Starts the first instance, and resolves when it consumes device messages. */
     async function startLeader(environmentOverrides) {
         const instance = await startInstance(environmentOverrides);
-        await instance.waitForLine('Subscribed to device topics');
+        await instance.waitForLine(SUBSCRIPTION_LOG_TEXT);
         return instance;
     }
 
