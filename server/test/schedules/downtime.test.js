@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readSite } from '../support/fixtures.js';
+import { useTestServer } from '../support/testServer.js';
+import {
+    amendNextEvent,
+    createScheduledSite,
+    DAILY_ARM,
+    DAILY_DISARM,
+    MONDAY_ARM,
+    runScheduleAt,
+} from './scheduleFixtures.js';
+
+const server = useTestServer();
+const runAt = (site, instant) => runScheduleAt(server, site, instant);
+
+async function disarmManually(site, instant) {
+    server.setTime(instant);
+    await site.admin.post(`${site.path}/cctv-commands`, { action: 'disarm' });
+    await server.deviceNetwork.confirmLastCommand(site.recorder);
+}
+
+test('a missed arm runs when the server returns', async () => {
+    const site = await createScheduledSite(server, MONDAY_ARM);
+
+    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
+});
+
+test('only the latest missed occurrence runs', async () => {
+    const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
+
+    assert.deepEqual(await runAt(site, '2027-01-14T23:00Z'), ['arm']);
+});
+
+test('a missed disarm runs 15 minutes late', async () => {
+    const site = await createScheduledSite(server, DAILY_DISARM);
+
+    assert.deepEqual(await runAt(site, '2027-01-12T07:15Z'), ['disarm']);
+});
+
+test('a missed disarm does not run any later', async () => {
+    const site = await createScheduledSite(server, DAILY_DISARM);
+
+    assert.deepEqual(await runAt(site, '2027-01-12T07:15:01Z'), []);
+});
+
+test('a missed arm does not run after a member has disarmed', async () => {
+    const site = await createScheduledSite(server, MONDAY_ARM);
+    await disarmManually(site, '2027-01-11T18:10Z');
+
+    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), []);
+});
+
+test('a missed disarm does not run after arming at the recorder', async () => {
+    const site = await createScheduledSite(server, DAILY_DISARM);
+    server.setTime('2027-01-12T07:05Z');
+    await server.deviceNetwork.report(site.recorder, 'armed');
+
+    assert.deepEqual(await runAt(site, '2027-01-12T07:10Z'), []);
+});
+
+test('a missed arm runs after the recorder has restarted disarmed', async () => {
+    const site = await createScheduledSite(server, MONDAY_ARM);
+    await server.deviceNetwork.report(site.recorder, 'armed');
+    server.setTime('2027-01-11T18:10Z');
+    await server.deviceNetwork.report(site.recorder, 'disarmed', { isSnapshot: true });
+
+    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
+});
+
+test('a restart does not repeat an arm that a member has since reversed', async () => {
+    const site = await createScheduledSite(server, MONDAY_ARM);
+    await runAt(site, '2027-01-11T18:00Z');
+    await disarmManually(site, '2027-01-11T19:00Z');
+
+    await server.restartConsumer();
+
+    assert.deepEqual(await runAt(site, '2027-01-11T19:10Z'), []);
+});
+
+test('a restart after a skipped disarm sends no command and shows no problem', async () => {
+    const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
+    await runAt(site, '2027-01-11T18:00Z');
+    await amendNextEvent(site, { skipped: true });
+    server.setTime('2027-01-12T07:05Z');
+    await server.restartConsumer();
+    await server.deviceNetwork.report(site.recorder, 'armed', { isSnapshot: true });
+
+    const actions = await runAt(site, '2027-01-12T07:05Z');
+
+    const { scheduledCctvState, problems } = await readSite(site);
+    assert.deepEqual([actions, scheduledCctvState, problems], [[], 'armed', []]);
+});
