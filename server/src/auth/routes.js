@@ -1,7 +1,8 @@
 import { createObjectSchema, noContentSchema, stringSchema } from '../schemas.js';
 import { signInSchema, userSchema } from './schemas.js';
-import { createSession, endSession } from './sessions.js';
-import { saveUser, serializeUser } from './users.js';
+import { endSession } from './sessions.js';
+import { signInUser } from './signInUser.js';
+import { serializeUser } from './users.js';
 
 export default async function registerAuthRoutes(app) {
     const { context } = app;
@@ -28,9 +29,7 @@ export default async function registerAuthRoutes(app) {
         },
         async handler(request, reply) {
             const claims = await context.identityProvider.redeemCode(request.body, request.log);
-            const user = await saveUser(context, claims);
-            const token = await createSession(context, user.id);
-            return reply.code(201).send({ token, user: await serializeUser(context, user) });
+            return reply.code(201).send(await signInUser(context, claims));
         },
     });
 

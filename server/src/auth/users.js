@@ -23,6 +23,15 @@ export async function saveUser({ pool, getNow }, claims) {
     );
 }
 
+/** Several accounts can share a verified address. The newest one is returned. */
+export function findVerifiedUser(database, email) {
+    return queryRow(
+        database,
+        'SELECT * FROM users WHERE email = $1 AND is_email_verified ORDER BY created_at DESC LIMIT 1',
+        [email],
+    );
+}
+
 export async function canCreateSites({ pool, settings }, user) {
     if (user.isEmailVerified && settings.adminEmails.includes(user.email)) return true;
     const adminMembership = await queryRow(

@@ -41,3 +41,16 @@ export function assertCanCommandDevice(membership, device) {
     if (device.type === 'ioController') return assertPermission(membership, 'canSwitchOutputs');
     if (!membership.lockIds.includes(device.id)) assertPermission(membership, 'canOperateAllLocks');
 }
+
+/** Returns whether `membership` may add, change or remove a member or invitation at `level`. */
+export function canManageLevel(membership, level) {
+    return getPermissions(membership)[getManagingPermissionName(level)];
+}
+
+export function assertCanManageLevel(membership, level) {
+    assertPermission(membership, getManagingPermissionName(level));
+}
+
+function getManagingPermissionName(level) {
+    return level === 'admin' ? 'canManageAdmins' : 'canManageMembers';
+}

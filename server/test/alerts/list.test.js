@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MAX_UNACKNOWLEDGED_ALERTS } from '../../src/alerts/listAlerts.js';
+import { createAlert, PREFERENCES_PATH, readAlertList } from '../support/alerts.js';
+import { connectSocket } from '../support/connectSocket.js';
+import { createSite, createUser } from '../support/fixtures.js';
+import { createSiteWithMember } from '../support/members.js';
+import { useTestServer } from '../support/testServer.js';
+
+const server = useTestServer();
+
+const readAlertIds = async (user) => (await readAlertList(user)).items.map(({ id }) => id);
+
+test('unacknowledged alerts come first, each group newest first', async () => {
+    const site = await createSite(server);
+    const first = await createAlert(server, site);
+    const second = await createAlert(server, site);
+    const third = await createAlert(server, site, { type: 'lowBattery' });
+
+    await site.admin.post(third.path);
+
+    assert.deepEqual(await readAlertIds(site.admin), [second.id, first.id, third.id]);
+});
+
+test('the count includes alerts beyond the end of the list', async () => {
+    const site = await createSite(server);
+    for (let index = 0; index <= MAX_UNACKNOWLEDGED_ALERTS; index += 1) {
+        await createAlert(server, site);
+    }
+
+    const { items, unacknowledgedCount } = await readAlertList(site.admin);
+
+    assert.equal(items.length, MAX_UNACKNOWLEDGED_ALERTS);
+    assert.equal(unacknowledgedCount, MAX_UNACKNOWLEDGED_ALERTS + 1);
+});
+
+test('an alert that is not for a member is neither listed nor acknowledged by them', async () => {
+    const { site, member } = await createSiteWithMember(server, { level: 'user' });
+    const alerts = [
+        await createAlert(server, site, { type: 'armingFailed' }),
+        await createAlert(server, site, { type: 'rearmWarning', recipientUserId: site.admin.id }),
+    ];
+
+    assert.deepEqual(await readAlertList(member), { items: [], unacknowledgedCount: 0 });
+    for (const { path } of alerts) assert.equal((await member.post(path)).status, 404);
+});
+
+test("a removed member no longer sees the site's alerts", async () => {
+    const { site, member } = await createSiteWithMember(server, { level: 'user' });
+    await createAlert(server, site);
+
+    await site.admin.delete(member.path);
+
+    assert.deepEqual(await readAlertIds(member), []);
+});
+
+test('acknowledging tells the other members who is dealing with it', async () => {
+    const { site, member } = await createSiteWithMember(server, { level: 'user', name: 'Tom' });
+    const phone = await connectSocket(server, site.admin);
+
+    await member.post((await createAlert(server, site)).path);
+
+    assert.equal((await phone.waitForPayload('alert:acknowledged')).acknowledgedByName, 'Tom');
+});
+
+test('the first acknowledgement stays', async () => {
+    const { site, member } = await createSiteWithMember(server, { level: 'user', name: 'Tom' });
+    const alert = await createAlert(server, site);
+    await member.post(alert.path);
+
+    assert.equal((await site.admin.post(alert.path)).body.acknowledgedByName, 'Tom');
+});
+
+test('an acknowledgement covers earlier repeats and no later one', async () => {
+    const site = await createSite(server);
+    await createAlert(server, site);
+    const alert = await createAlert(server, site);
+    const laterAlert = await createAlert(server, site);
+
+    await site.admin.post(alert.path);
+
+    const { items, unacknowledgedCount } = await readAlertList(site.admin);
+    assert.deepEqual([unacknowledgedCount, items[0].id], [1, laterAlert.id]);
+});
+
+test('every notification switch starts on', async () => {
+    const { body } = await (await createUser(server)).get(PREFERENCES_PATH);
+
+    assert.deepEqual(new Set(Object.values(body)), new Set([true]));
+});
+
+test('changing one switch keeps the others', async () => {
+    const user = await createUser(server);
+
+    await user.put(PREFERENCES_PATH, { flood: false });
+    await user.put(PREFERENCES_PATH, { emailCopies: false });
+
+    const { flood, emailCopies, lowBattery } = (await user.get(PREFERENCES_PATH)).body;
+    assert.deepEqual([flood, emailCopies, lowBattery], [false, false, true]);
+});
+
+test('an unknown switch is refused', async () => {
+    const user = await createUser(server);
+
+    assert.equal((await user.put(PREFERENCES_PATH, { fire: false })).status, 400);
+});
