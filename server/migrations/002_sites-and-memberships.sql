@@ -20,10 +20,13 @@ CREATE TABLE sites (
     next_event jsonb,
     next_event_at timestamptz,
     skipped_overrides jsonb NOT NULL DEFAULT '[]',
+    -- Each device's match of each supervision check, from which problems is derived.
+    findings jsonb NOT NULL DEFAULT '{}',
     problems jsonb NOT NULL DEFAULT '[]',
     next_check_at timestamptz,
     rearm_delay_minutes integer,
-    rearm_at timestamptz
+    rearm_at timestamptz,
+    is_rearm_warning_sent boolean NOT NULL DEFAULT false
 );
 CREATE INDEX sites_next_event_at_index ON sites (next_event_at);
 CREATE INDEX sites_next_check_at_index ON sites (next_check_at);

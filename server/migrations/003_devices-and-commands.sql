@@ -17,6 +17,13 @@ CREATE TABLE devices (
     last_seen timestamptz,
     offline_since timestamptz,
     clock_offset_ms double precision,
+    is_clock_wrong boolean NOT NULL DEFAULT false,
+    reports_limited_until timestamptz,
+    -- A recorder's unconfirmed arm from a schedule or a rule:
+    -- { cause, requestedAt, attemptedAt, attemptCount, hasFailed }.
+    automatic_arm jsonb,
+    -- A recorder's latest disarm, until it is armed again: { at, cause, visitorUserId }.
+    disarm jsonb,
     created_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX devices_serial_channel_index ON devices (serial, coalesce(channel, 0));
@@ -49,5 +56,8 @@ CREATE INDEX commands_deadline_index ON commands (deadline_at) WHERE status = 's
 CREATE INDEX commands_device_index ON commands (device_id, created_at);
 CREATE INDEX commands_site_index ON commands (site_id, created_at);
 
+-- The latest intervals in which a leader could hear devices. Silence counts only within them.
+CREATE TABLE listening_intervals (started_at timestamptz NOT NULL);
+
 -- Down Migration
-DROP TABLE commands, processed_reports, devices;
+DROP TABLE listening_intervals, commands, processed_reports, devices;

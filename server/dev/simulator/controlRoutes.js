@@ -52,5 +52,6 @@ export function registerControlRoutes(app, simulator) {
     addRoute('code', { serial, code: codeSchema }, (body) =>
         simulator.enterCode(body.serial, body.code),
     );
+    addRoute('report-burst', { serial }, (body) => simulator.exceedReportLimit(body.serial));
     addRoute('restart', { serial }, (body) => simulator.restartRecorder(body.serial));
 }

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { groupBy } from 'lodash-es';
 import { DEVICE_TYPES, isLock, isRecorder } from '../../src/devices/deviceTypes.js';
+import { MAX_REPORTS_PER_MINUTE } from '../../src/devices/reportLimit.js';
 import { createInvalidError, createNotFoundError } from '../../src/errors.js';
 import { MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { SimulatedDevice } from './SimulatedDevice.js';
@@ -91,6 +92,13 @@ export async function startSimulator({ devices, findPairedDevices, ...overrides 
         await device.sendReport(Object.assign(channel, { state, faultType }));
     }
 
+    async function exceedReportLimit(serial) {
+        const device = getDevice(serial);
+        for (let index = 0; index <= MAX_REPORTS_PER_MINUTE; index += 1) {
+            await device.sendReport(device.channels[0]);
+        }
+    }
+
     async function restartRecorder(serial) {
         const device = getDevice(serial);
         const [channel] = device.channels;
@@ -126,6 +134,7 @@ export async function startSimulator({ devices, findPairedDevices, ...overrides 
         setHeartbeatEnabled: (serial, isHeartbeatEnabled) =>
             updateProperties(serial, { isHeartbeatEnabled }),
         reportFault,
+        exceedReportLimit,
         restartRecorder,
         enterCode,
         stop: () => Promise.all(simulatedDevices.map((device) => device.stop())),

@@ -32,6 +32,15 @@ export function requestState(transaction, device) {
     queueDeviceCommand(transaction, device, { action: 'reportState' });
 }
 
+/** Returns the record from which supervision retries an arm. A newer command ends the retries. */
+function getAutomaticArm(device, { action, cause, now }) {
+    if (action !== 'arm') return null;
+    // An earlier failure stays a problem until the recorder confirms the member's own attempt.
+    if (cause.source === 'manual')
+        return device.automaticArm?.hasFailed ? device.automaticArm : null;
+    return { cause, requestedAt: now, attemptedAt: now, attemptCount: 1, hasFailed: false };
+}
+
 /** Stores and publishes a command. It supersedes the device's pending command, if there is one. */
 export async function sendCommand(transaction, device, { action, cause, expiresAt }) {
     const { context, client, site, now } = transaction;
@@ -55,6 +64,9 @@ export async function sendCommand(transaction, device, { action, cause, expiresA
             addMilliseconds(now, COMMAND_TIMEOUT_MS),
         ],
     );
+    updateDevice(transaction, device, {
+        automaticArm: getAutomaticArm(device, { action, cause, now }),
+    });
     if (!context.devicePublisher.isConnected()) {
         return settleCommand(transaction, command, {
             status: 'failed',

@@ -5,8 +5,9 @@ import { appendEvent } from '../events/appendEvent.js';
 import { SENSOR_CAUSE } from '../events/causes.js';
 import { fireRules } from '../rules/fireRules.js';
 import { getEarlierInstant, SECOND_MS } from '../time.js';
-import { DEVICE_TYPES, STATE_BY_ACTION } from './deviceTypes.js';
+import { DEVICE_TYPES, isRecorder, STATE_BY_ACTION } from './deviceTypes.js';
 import { updateDevice } from './siteDevices.js';
+import { trackRecorderReport } from './trackRecorderReport.js';
 
 const MAX_RULE_TRIGGER_AGE_MS = 30 * SECOND_MS;
 
@@ -64,6 +65,10 @@ export async function applyReport(transaction, device, report) {
         battery: report.battery ?? device.battery,
         signalStrength: report.signalStrength ?? device.signalStrength,
     });
+    if (isRecorder(device)) {
+        const isCommanded = Boolean(command);
+        trackRecorderReport(transaction, device, { state: report.state, cause, isCommanded });
+    }
     if (hasStateChanged || command) {
         const details = { state: report.state, faultType: report.faultType };
         appendEvent(transaction, { kind: 'stateChanged', device, cause, at, details });

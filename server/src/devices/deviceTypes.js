@@ -27,3 +27,4 @@ export const REPORTED_STATES = [
 export const isLock = ({ type }) => type === 'padlock' || type === 'keybox';
 export const isEntrance = ({ type }) => type === 'padlock' || type === 'contactSensor';
 export const isRecorder = ({ type }) => type === 'cctv';
+export const isStateKnown = (device) => device.state !== 'unknown' && device.offlineSince === null;

@@ -29,7 +29,8 @@ function saveDevice(client, device) {
         `UPDATE devices SET
             name = $2, is_important = $3, state = $4, state_changed_at = $5, state_cause = $6,
             fault_type = $7, battery = $8, signal_strength = $9, last_seen = $10,
-            offline_since = $11, clock_offset_ms = $12
+            offline_since = $11, clock_offset_ms = $12, is_clock_wrong = $13,
+            reports_limited_until = $14, automatic_arm = $15, disarm = $16
          WHERE id = $1`,
         [
             device.id,
@@ -44,6 +45,10 @@ function saveDevice(client, device) {
             device.lastSeen,
             device.offlineSince,
             device.clockOffsetMs,
+            device.isClockWrong,
+            device.reportsLimitedUntil,
+            device.automaticArm,
+            device.disarm,
         ],
     );
 }

@@ -3,6 +3,7 @@ import { findSiteDevices, saveDevices } from '../devices/queries.js';
 import { serializeDevice } from '../devices/serializeDevice.js';
 import { insertEvents } from '../events/queries.js';
 import { emitToSite, publishMessages } from '../realtime/messages.js';
+import { superviseSite } from '../supervision/superviseSite.js';
 import { createSiteNotFoundError } from './errors.js';
 import { lockSite, saveSite } from './queries.js';
 import { serializeSiteState } from './serializeSite.js';
@@ -43,6 +44,7 @@ export async function beginSiteTransaction(context, client, siteId) {
 }
 
 export async function saveSiteTransaction(transaction) {
+    await superviseSite(transaction);
     const { client, site, devices, events } = transaction;
     const changedDevices = devices.filter((device) => transaction.changedDevices.has(device));
     site.deviceSummary = summarizeDevices(devices);

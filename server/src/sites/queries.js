@@ -27,7 +27,7 @@ export function saveSite(client, site) {
             schedule_processed_until = $12, scheduled_cctv_state = $13,
             scheduled_cctv_state_at = $14, next_event = $15, next_event_at = $16,
             skipped_overrides = $17, problems = $18, next_check_at = $19,
-            rearm_delay_minutes = $20, rearm_at = $21
+            rearm_delay_minutes = $20, rearm_at = $21, is_rearm_warning_sent = $22, findings = $23
          WHERE id = $1`,
         [
             site.id,
@@ -51,6 +51,8 @@ export function saveSite(client, site) {
             site.nextCheckAt,
             site.rearmDelayMinutes,
             site.rearmAt,
+            site.isRearmWarningSent,
+            site.findings,
         ],
     );
 }

@@ -1,4 +1,5 @@
 import { getPermissions } from '../members/permissions.js';
+import { getEffectiveRearmAt } from '../supervision/recorderStates.js';
 
 /** The fields that are the same for every member, as sent in `site:cctv`. */
 export function serializeSiteState(site) {
@@ -18,7 +19,7 @@ export function serializeSiteState(site) {
         scheduledCctvState: site.scheduledCctvState,
         problems: site.problems,
         rearmDelayMinutes: site.rearmDelayMinutes,
-        rearmAt: site.rearmAt,
+        rearmAt: getEffectiveRearmAt(site),
     };
 }
 

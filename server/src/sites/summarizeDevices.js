@@ -1,7 +1,5 @@
 import { maxBy } from 'lodash-es';
-import { isEntrance, isRecorder } from '../devices/deviceTypes.js';
-
-const isStateKnown = (device) => device.state !== 'unknown' && device.offlineSince === null;
+import { isEntrance, isRecorder, isStateKnown } from '../devices/deviceTypes.js';
 
 export function getCctvState(recorders) {
     const pendingActions = recorders.map((recorder) => recorder.pendingCommand?.action);

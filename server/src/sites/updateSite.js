@@ -1,8 +1,20 @@
 import { pick } from 'lodash-es';
+import { applyCameraInput } from '../live-view/applyCameraInput.js';
+import { resetSchedule } from '../schedules/resetSchedule.js';
+import { changeRearmDelay } from '../supervision/rearmSite.js';
 import { resolveTimeZone } from './resolveTimeZone.js';
 
-export async function updateSite(transaction, changes) {
+export async function updateSite(transaction, changes, { membership, cause }) {
     const { site } = transaction;
-    Object.assign(site, pick(changes, ['name', 'invertColours', 'rearmDelayMinutes']));
-    if (changes.timeZone !== undefined) site.timeZone = resolveTimeZone(changes.timeZone);
+    Object.assign(site, pick(changes, ['name', 'invertColours']));
+    if (changes.rearmDelayMinutes !== undefined) {
+        changeRearmDelay(transaction, changes.rearmDelayMinutes, cause);
+    }
+    applyCameraInput(transaction, changes, membership);
+
+    const timeZone = resolveTimeZone(changes.timeZone ?? site.timeZone);
+    if (timeZone !== site.timeZone) {
+        site.timeZone = timeZone;
+        await resetSchedule(transaction, cause);
+    }
 }

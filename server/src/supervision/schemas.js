@@ -1,14 +1,19 @@
 import {
+    createEnumSchema,
     createNullableSchema,
     createObjectSchema,
     instantSchema,
+    integerSchema,
     stringSchema,
     uuidSchema,
 } from '../schemas.js';
 
 export const problemSchema = createObjectSchema({
     kind: stringSchema,
+    priority: { ...integerSchema, description: 'A lower number is more urgent.' },
     message: stringSchema,
+    advice: stringSchema,
+    remedy: createNullableSchema(createEnumSchema(['arm', 'disarm'])),
     since: instantSchema,
     deviceId: createNullableSchema(uuidSchema),
 });

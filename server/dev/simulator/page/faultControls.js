@@ -78,7 +78,7 @@ export function createFaultControls({ serial, type, battery }, { isLock }) {
     const fields = SETTINGS.map((setting) => createSelectField(serial, setting));
     if (battery !== null) fields.push(createBatteryField(serial));
 
-    const buttons = [];
+    const buttons = [createButton('Report burst', () => postAction('report-burst', { serial }))];
     if (type === 'cctv')
         buttons.push(createButton('Restart', () => postAction('restart', { serial })));
     if (isLock) {

@@ -111,6 +111,7 @@ summary {
 }
 .fault-buttons {
     display: flex;
+    flex-wrap: wrap;
     gap: 8px;
     margin: 10px 0 12px;
 }
