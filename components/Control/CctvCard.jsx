@@ -14,6 +14,8 @@ import NextEventRow from '../Schedule/NextEventRow';
 import StateRing from '../StateRing';
 import CctvButtons from './CctvButtons';
 import CctvCaption from './CctvCaption';
+import OpenEntrances from './OpenEntrances';
+import RearmRow from './RearmRow';
 
 const TRANSITIONAL_STATE_BY_ACTION = { arm: 'arming', disarm: 'disarming' };
 // A longer state label does not fit beside the ring at headline size.
@@ -55,7 +57,9 @@ export default function CctvCard({ site: reportedSite }) {
                     <CctvCaption site={site} />
                 </View>
             </View>
+            <OpenEntrances site={site} />
             {site.permissions.canArm && site.cctvCount > 0 && <CctvButtons site={site} />}
+            {site.rearmAt && <RearmRow site={site} />}
             <NextEventRow site={site} />
         </Animated.View>
     );

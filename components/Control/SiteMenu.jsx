@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { formatRearmDelay } from '../../utils/problems';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import Sheet from '../Sheet';
+import RearmSheet from './RearmSheet';
 
 const MENU_ITEMS = [
     { route: 'schedule', title: 'Schedule', icon: 'calendar-clock-outline' },
@@ -33,6 +36,7 @@ const MENU_ITEMS = [
 ];
 
 export default function SiteMenu({ visible, site, onClose }) {
+    const [isRearmSheetOpen, setIsRearmSheetOpen] = useState(false);
     const items = MENU_ITEMS.filter(
         ({ permission }) => !permission || site.permissions[permission],
     );
@@ -42,18 +46,38 @@ export default function SiteMenu({ visible, site, onClose }) {
         router.push(`/sites/${site.id}/${route}`);
     }
 
+    function handleRearmPress() {
+        onClose();
+        setIsRearmSheetOpen(true);
+    }
+
     return (
-        <Sheet visible={visible} title={site.name} onClose={onClose}>
-            <RowGroup>
-                {items.map(({ route, title, icon }) => (
-                    <Row
-                        key={route}
-                        icon={icon}
-                        title={title}
-                        onPress={() => handleSelect(route)}
-                    />
-                ))}
-            </RowGroup>
-        </Sheet>
+        <>
+            <Sheet visible={visible} title={site.name} onClose={onClose}>
+                <RowGroup>
+                    {items.map(({ route, title, icon }) => (
+                        <Row
+                            key={route}
+                            icon={icon}
+                            title={title}
+                            onPress={() => handleSelect(route)}
+                        />
+                    ))}
+                    {site.permissions.canEditSite && (
+                        <Row
+                            icon="timer-outline"
+                            title="Automatic re-arm"
+                            subtitle={formatRearmDelay(site.rearmDelayMinutes)}
+                            onPress={handleRearmPress}
+                        />
+                    )}
+                </RowGroup>
+            </Sheet>
+            <RearmSheet
+                visible={isRearmSheetOpen}
+                site={site}
+                onClose={() => setIsRearmSheetOpen(false)}
+            />
+        </>
     );
 }

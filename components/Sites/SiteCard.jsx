@@ -3,8 +3,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { selectSite } from '../../store/sites/slice';
+import { addAlpha } from '../../utils/colors';
 import { getCctvAppearance } from '../../utils/devices';
 import { capitalize } from '../../utils/text';
 import { formatAge } from '../../utils/time';
@@ -13,22 +15,29 @@ import Badge from '../Badge';
 import Card from '../Card';
 import IconBadge from '../IconBadge';
 import EntranceSummary from './EntranceSummary';
+import ProblemSummary from './ProblemSummary';
 
 function SiteCard({ siteId }) {
     const site = useSelector((state) => selectSite(state, siteId));
     const now = useNow();
+    const isCompact = useIsCompact();
     if (!site) return null;
     const { icon, color, label } = getCctvAppearance(site);
+    const hasProblem = site.problems.length > 0;
 
     return (
-        <Card onPress={() => router.push(`/sites/${siteId}`)} style={styles.card}>
+        <Card
+            onPress={() => router.push(`/sites/${siteId}`)}
+            style={[styles.card, hasProblem && styles.problemCard]}
+        >
             <View style={styles.row}>
-                <IconBadge icon={icon} color={color} />
+                {!isCompact && <IconBadge icon={icon} color={color} />}
                 <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
                     {site.name}
                 </AppText>
                 <Badge label={label} color={color} />
             </View>
+            {hasProblem && <ProblemSummary problems={site.problems} />}
             <View style={styles.row}>
                 <EntranceSummary site={site} />
                 <AppText variant="caption" color={COLORS.secondaryText}>
@@ -45,6 +54,7 @@ export default memo(SiteCard);
 
 const styles = StyleSheet.create({
     card: { gap: 12 },
+    problemCard: { borderColor: addAlpha(COLORS.warning, 0.4) },
     row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    name: { flex: 1 },
+    name: { flex: 1, minWidth: 0 },
 });

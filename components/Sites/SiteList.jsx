@@ -1,26 +1,83 @@
-import { FlatList } from 'react-native';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { GAP } from '../../constants/layout';
 import { useListPadding } from '../../hooks/useListPadding';
 import { reconnectRequested } from '../../store/connection/slice';
+import { selectSiteGroups } from '../../store/sites/selectors';
 import { selectSiteIds } from '../../store/sites/slice';
+import EmptyState from '../EmptyState';
 import PullToRefresh from '../PullToRefresh';
+import SearchField from '../SearchField';
+import SectionLabel from '../SectionLabel';
 import SiteCard from './SiteCard';
 import SiteListPlaceholder from './SiteListPlaceholder';
+import SiteSummary from './SiteSummary';
+
+const MAX_UNSEARCHABLE_SITE_COUNT = 8;
+
+function listSectionItems(title, siteIds) {
+    if (siteIds.length === 0) return [];
+    return [{ key: title, title }, ...siteIds.map((siteId) => ({ key: siteId, siteId }))];
+}
+
+function listItems({ problemSiteIds, otherSiteIds }) {
+    return [
+        ...listSectionItems('Needs attention', problemSiteIds),
+        ...listSectionItems(problemSiteIds.length > 0 ? 'Other sites' : 'Sites', otherSiteIds),
+    ];
+}
+
+function renderItem({ item: { siteId, title } }) {
+    if (siteId) return <SiteCard siteId={siteId} />;
+    return (
+        <View style={styles.sectionLabel}>
+            <SectionLabel isFlush>{title}</SectionLabel>
+        </View>
+    );
+}
+
+function NoMatches() {
+    return (
+        <EmptyState
+            icon="magnify"
+            title="No matching sites"
+            message="Check the spelling, or try fewer words."
+        />
+    );
+}
 
 export default function SiteList() {
     const dispatch = useDispatch();
-    const siteIds = useSelector(selectSiteIds);
+    const [query, setQuery] = useState('');
+    const siteCount = useSelector((state) => selectSiteIds(state).length);
+    const groups = useSelector((state) => selectSiteGroups(state, query));
     const padding = useListPadding({ hasTabBar: true });
+
+    const header = (
+        <View style={styles.header}>
+            <SiteSummary />
+            {(siteCount > MAX_UNSEARCHABLE_SITE_COUNT || query !== '') && (
+                <SearchField label="Search sites" value={query} onChange={setQuery} />
+            )}
+        </View>
+    );
 
     return (
         <FlatList
-            data={siteIds}
-            keyExtractor={(siteId) => siteId}
-            renderItem={({ item }) => <SiteCard siteId={item} />}
+            data={listItems(groups)}
+            renderItem={renderItem}
             contentContainerStyle={[padding, { gap: GAP }]}
-            ListEmptyComponent={SiteListPlaceholder}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListHeaderComponent={siteCount > 0 ? header : null}
+            ListEmptyComponent={siteCount > 0 ? NoMatches : SiteListPlaceholder}
             refreshControl={<PullToRefresh onRefresh={() => dispatch(reconnectRequested())} />}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    header: { gap: GAP },
+    sectionLabel: { marginTop: GAP },
+});

@@ -11,10 +11,22 @@ export const sitesApi = api.injectEndpoints({
                 body,
             }),
         }),
+        extendRearm: build.mutation({
+            query: (pathParams) => ({
+                method: 'POST',
+                path: '/sites/{siteId}/rearm-extensions',
+                pathParams,
+            }),
+        }),
         deleteSite: build.mutation({
             query: (pathParams) => ({ method: 'DELETE', path: '/sites/{siteId}', pathParams }),
         }),
     }),
 });
 
-export const { useCreateSiteMutation, useUpdateSiteMutation, useDeleteSiteMutation } = sitesApi;
+export const {
+    useCreateSiteMutation,
+    useUpdateSiteMutation,
+    useExtendRearmMutation,
+    useDeleteSiteMutation,
+} = sitesApi;

@@ -75,6 +75,19 @@ export function buildSite({ level = 'admin', permissions, ...fields } = {}) {
     };
 }
 
+export function buildProblem(fields) {
+    return {
+        kind: 'armingFailed',
+        priority: 1,
+        message: 'Did not arm at 18:00',
+        advice: 'Three attempts failed. Try again, or have the recorder checked.',
+        remedy: 'arm',
+        since: getNowText(),
+        deviceId: null,
+        ...fields,
+    };
+}
+
 export function buildDevice(site, fields) {
     return {
         id: randomUUID(),

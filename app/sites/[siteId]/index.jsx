@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 import CctvCard from '../../../components/Control/CctvCard';
 import ControlHeader from '../../../components/Control/ControlHeader';
 import DeviceSections from '../../../components/Control/DeviceSections';
+import ProblemList from '../../../components/Control/ProblemList';
 import QuickActions from '../../../components/Control/QuickActions';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
@@ -16,6 +17,7 @@ export default function ControlScreen() {
         <Screen header={<ControlHeader site={site} />}>
             <ScrollContent onRefresh={() => dispatch(reconnectRequested())}>
                 <CctvCard site={site} />
+                <ProblemList site={site} />
                 <QuickActions site={site} />
                 <DeviceSections
                     siteId={site.id}

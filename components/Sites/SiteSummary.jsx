@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { COLORS } from '../../constants/colors';
+import { RADII } from '../../constants/layout';
+import { selectSiteSummary } from '../../store/sites/selectors';
+import { getStateColor } from '../../utils/colors';
+import { formatCount } from '../../utils/text';
+import AppText from '../AppText';
+import Card from '../Card';
+
+const MAX_SEGMENT_COUNT = 12;
+
+/** One segment for each site. With more sites than fit, one for each state, in proportion. */
+function listSegments({ siteCount, armedCount, disarmedCount }) {
+    const groups = [
+        { state: 'armed', count: armedCount },
+        { state: 'disarmed', count: disarmedCount },
+        { state: 'unknown', count: siteCount - armedCount - disarmedCount },
+    ];
+    if (siteCount > MAX_SEGMENT_COUNT) return groups.filter(({ count }) => count > 0);
+    return groups.flatMap(({ state, count }) => Array(count).fill({ state, count: 1 }));
+}
+
+export default function SiteSummary() {
+    const summary = useSelector(selectSiteSummary);
+    const { siteCount, armedCount, problemCount, invertColours } = summary;
+
+    return (
+        <Card accessible style={styles.card}>
+            <View style={styles.text}>
+                <AppText variant="subtitle">
+                    {`${armedCount} of ${formatCount(siteCount, 'site')} armed`}
+                </AppText>
+                {problemCount > 0 && (
+                    <AppText variant="smallStrong" color={COLORS.warning}>
+                        {`${formatCount(problemCount, 'needs', 'need')} attention`}
+                    </AppText>
+                )}
+            </View>
+            <View style={styles.bar}>
+                {listSegments(summary).map(({ state, count }, index) => (
+                    <View
+                        key={index}
+                        style={[
+                            styles.segment,
+                            {
+                                flexGrow: count,
+                                backgroundColor: getStateColor(state, invertColours),
+                            },
+                        ]}
+                    />
+                ))}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 12 },
+    text: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 12,
+        rowGap: 2,
+    },
+    bar: { flexDirection: 'row', gap: 4 },
+    // The basis keeps one site in a thousand visible.
+    segment: { flexBasis: 8, height: 6, borderRadius: RADII.capsule },
+});

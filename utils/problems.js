@@ -1,0 +1,26 @@
+import { COLORS } from '../constants/colors';
+import { formatCount } from './text';
+
+const ICON_BY_KIND = {
+    lockForced: 'lock-open-alert-outline',
+    leftDisarmed: 'account-clock-outline',
+    offline: 'wifi-off',
+    entranceLeftOpen: 'gate-open',
+    lockJammed: 'lock-alert-outline',
+    lowBattery: 'battery-alert-variant-outline',
+    clockDrift: 'clock-alert-outline',
+};
+
+export function getProblemAppearance(kind) {
+    return {
+        icon: ICON_BY_KIND[kind] ?? 'alert-triangle',
+        color: kind === 'lockForced' ? COLORS.error : COLORS.warning,
+    };
+}
+
+/** "Off", "After 30 minutes" or "After 2 hours". */
+export function formatRearmDelay(minutes) {
+    if (minutes === null) return 'Off';
+    const isWholeHours = minutes % 60 === 0;
+    return `After ${isWholeHours ? formatCount(minutes / 60, 'hour') : formatCount(minutes, 'minute')}`;
+}
