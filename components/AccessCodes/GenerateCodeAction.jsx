@@ -1,12 +1,21 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import QuickAction from '../Control/QuickAction';
+import GenerateCodeSheet from './GenerateCodeSheet';
 
 export default function GenerateCodeAction({ site }) {
+    const [isGenerating, setIsGenerating] = useState(false);
     return (
-        <QuickAction
-            icon="dialpad"
-            label="Generate code"
-            onPress={() => router.push(`/sites/${site.id}/access-codes`)}
-        />
+        <>
+            <QuickAction
+                icon="dialpad"
+                label="Generate code"
+                onPress={() => setIsGenerating(true)}
+            />
+            <GenerateCodeSheet
+                visible={isGenerating}
+                site={site}
+                onClose={() => setIsGenerating(false)}
+            />
+        </>
     );
 }

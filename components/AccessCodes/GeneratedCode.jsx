@@ -1,0 +1,92 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { COLORS } from '../../constants/colors';
+import { GAP } from '../../constants/layout';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { errorToastShown } from '../../store/toast/slice';
+import { formatPeriod, formatShareText } from '../../utils/accessCodes';
+import { getTintedSurface } from '../../utils/colors';
+import { joinParts } from '../../utils/text';
+import { formatForeignTimeZone } from '../../utils/time';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import InlineMessage from '../InlineMessage';
+
+// Shown during the closing animation, when the code has already been cleared.
+const MASKED_CODE = '••••••••';
+
+export default function GeneratedCode({ site, accessCode, onExport }) {
+    const dispatch = useDispatch();
+    const { shareText } = useServices();
+    const now = useNow();
+    const isCompact = useIsCompact();
+    const [isCopied, setIsCopied] = useState(false);
+    const code = accessCode.code ?? MASKED_CODE;
+
+    const handleError = (error) => dispatch(errorToastShown(error));
+
+    // The button confirms the copy, because a toast would cover Share.
+    function handleCopied() {
+        setIsCopied(true);
+        AccessibilityInfo.announceForAccessibility('Code copied');
+        onExport();
+    }
+
+    return (
+        <>
+            <Card style={styles.card}>
+                <AppText
+                    variant={isCompact ? 'headline' : 'display'}
+                    aria-label={`Code ${[...code].join(' ')}`}
+                    isTabular
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    style={styles.code}
+                >
+                    {code.slice(0, 4)} {code.slice(4)}
+                </AppText>
+                <AppText variant="caption" color={COLORS.secondaryText} isCentered>
+                    {joinParts(
+                        formatPeriod(accessCode, site.timeZone, now),
+                        formatForeignTimeZone(accessCode.validFrom, site.timeZone),
+                    )}
+                </AppText>
+            </Card>
+            <InlineMessage icon="eye-off">
+                You won&apos;t see this code again after closing.
+            </InlineMessage>
+            <View style={styles.buttons}>
+                <Button
+                    label={isCopied ? 'Copied' : 'Copy'}
+                    icon={isCopied ? 'check' : 'copy'}
+                    variant="secondary"
+                    onPress={() => setStringAsync(code).then(handleCopied, handleError)}
+                    style={styles.button}
+                />
+                <Button
+                    label="Share"
+                    icon="share"
+                    onPress={() =>
+                        shareText(formatShareText(accessCode, site, now)).then(
+                            onExport,
+                            handleError,
+                        )
+                    }
+                    style={styles.button}
+                />
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { ...getTintedSurface(COLORS.action), alignItems: 'center', gap: 6, paddingVertical: 26 },
+    code: { letterSpacing: 3 },
+    buttons: { flexDirection: 'row', gap: GAP, marginTop: 6 },
+    button: { flex: 1, paddingHorizontal: 12 },
+});

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '../../constants/layout';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import { useServices } from '../../hooks/useServices';
+import { formatPeriodBoundary, movePeriodStart, VALIDITY_PRESETS } from '../../utils/accessCodes';
+import ChipGroup from '../ChipGroup';
+import FieldError from '../FieldError';
+import PickerField from '../PickerField';
+import SectionLabel from '../SectionLabel';
+
+const PRESET_OPTIONS = Object.entries(VALIDITY_PRESETS).map(([value, { label }]) => ({
+    value,
+    label,
+}));
+// Omitted where it would wrap, since picking a time has the same effect.
+const CUSTOM_OPTION = { value: 'custom', label: 'Custom' };
+
+function BoundaryField({ label, value, timeZone, now, onChange, ...fieldProps }) {
+    const { DateTimePicker } = useServices();
+    const [isPicking, setIsPicking] = useState(false);
+    return (
+        <>
+            <PickerField
+                label={label}
+                valueText={formatPeriodBoundary(value, timeZone, now)}
+                onPress={() => setIsPicking(true)}
+                {...fieldProps}
+            />
+            <DateTimePicker
+                visible={isPicking}
+                title={label}
+                mode="datetime"
+                value={value}
+                timeZone={timeZone}
+                onChange={onChange}
+                onClose={() => setIsPicking(false)}
+            />
+        </>
+    );
+}
+
+/** `onChange` receives a `validity` of `resolvePeriod`. Picking a time makes the period custom. */
+export default function ValidityField({ preset, period, errorMessage, timeZone, now, onChange }) {
+    const isCompact = useIsCompact();
+    const boundaryProps = { timeZone, now, style: !isCompact && styles.half };
+
+    function handlePeriodChange(changes) {
+        onChange({ preset: 'custom', period: { ...period, ...changes } });
+    }
+
+    function handlePresetChange(chosenPreset) {
+        if (chosenPreset === 'custom') handlePeriodChange({});
+        else onChange({ preset: chosenPreset });
+    }
+
+    return (
+        <View style={styles.field}>
+            <SectionLabel isFlush>Valid</SectionLabel>
+            <ChipGroup
+                label="Valid"
+                options={isCompact ? PRESET_OPTIONS : [...PRESET_OPTIONS, CUSTOM_OPTION]}
+                value={preset}
+                onChange={handlePresetChange}
+            />
+            <View style={[styles.boundaries, !isCompact && styles.row]}>
+                <BoundaryField
+                    label="From"
+                    value={period.validFrom}
+                    onChange={(validFrom) => handlePeriodChange(movePeriodStart(period, validFrom))}
+                    {...boundaryProps}
+                />
+                <BoundaryField
+                    label="Until"
+                    value={period.validTo}
+                    isInvalid={Boolean(errorMessage)}
+                    onChange={(validTo) => handlePeriodChange({ validTo })}
+                    {...boundaryProps}
+                />
+            </View>
+            <FieldError message={errorMessage} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: 8, marginTop: 4 },
+    boundaries: { gap: GAP },
+    row: { flexDirection: 'row' },
+    half: { flex: 1 },
+});

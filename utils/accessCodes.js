@@ -1,0 +1,73 @@
+import moment from 'moment-timezone';
+import { formatDateTime, formatTime, formatTimeZone } from './time';
+import { countCharacters, MAX_NAME_LENGTH } from './validation';
+
+const MAX_VALIDITY_DAYS = 90;
+
+export const LABEL_RULES = {
+    validate: (label) =>
+        countCharacters(label) <= MAX_NAME_LENGTH || `Use ${MAX_NAME_LENGTH} characters or fewer.`,
+};
+
+export const isCurrentCode = ({ status }) => status === 'active' || status === 'upcoming';
+
+/** `getEnd` takes the start as a moment in the site's time zone. */
+export const VALIDITY_PRESETS = {
+    hour: { label: '1 hour', getEnd: (start) => start.add(1, 'hour') },
+    today: { label: 'Today', getEnd: (start) => start.add(1, 'day').startOf('day') },
+    week: { label: '7 days', getEnd: (start) => start.add(7, 'days') },
+};
+
+/**
+ * Returns `{ validFrom, validTo }` as dates. A preset starts in the minute of `now`.
+ * @param validity `{ preset }`, or `{ preset: 'custom', period }`
+ */
+export function resolvePeriod({ preset, period }, timeZone, now) {
+    if (preset === 'custom') return period;
+    const start = moment.tz(now, timeZone).startOf('minute');
+    return {
+        validFrom: start.toDate(),
+        validTo: VALIDITY_PRESETS[preset].getEnd(start.clone()).toDate(),
+    };
+}
+
+/** A start that passes the end moves the end too, so that the duration stays the same. */
+export function movePeriodStart(period, validFrom) {
+    const durationMs = period.validTo - period.validFrom;
+    if (validFrom < period.validTo || durationMs <= 0) return { ...period, validFrom };
+    return { validFrom, validTo: new Date(validFrom.getTime() + durationMs) };
+}
+
+/** Returns undefined for a period that the server accepts. */
+export function getPeriodError({ validFrom, validTo }, now) {
+    if (validTo <= validFrom) return 'The end must be after the start.';
+    if (validTo <= now) return 'The end must be in the future.';
+    if (moment.duration(validTo - validFrom).asDays() > MAX_VALIDITY_DAYS) {
+        return `A code can last ${MAX_VALIDITY_DAYS} days at most.`;
+    }
+    return undefined;
+}
+
+/** "Tue 12 Jan, 08:00", with the year if it is not that of `now`. */
+export function formatPeriodBoundary(instant, timeZone, now) {
+    const localInstant = moment.tz(instant, timeZone);
+    return localInstant.isSame(now, 'year')
+        ? formatDateTime(instant, timeZone)
+        : localInstant.format('ddd D MMM YYYY, HH:mm');
+}
+
+/** "Tue 12 Jan, 08:00 – 17:00", or with both dates if the period ends on another day. */
+export function formatPeriod({ validFrom, validTo }, timeZone, now) {
+    const endText = moment.tz(validFrom, timeZone).isSame(validTo, 'day')
+        ? formatTime(validTo, timeZone)
+        : formatPeriodBoundary(validTo, timeZone, now);
+    return `${formatPeriodBoundary(validFrom, timeZone, now)} – ${endText}`;
+}
+
+/** The recipient can be in any time zone, so the site's is always named. */
+export function formatShareText(accessCode, site, now) {
+    return [
+        `Your access code for ${accessCode.lockName} at ${site.name} is ${accessCode.code}.`,
+        `Valid ${formatPeriod(accessCode, site.timeZone, now)} (${formatTimeZone(site.timeZone)}).`,
+    ].join('\n');
+}
