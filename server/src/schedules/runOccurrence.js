@@ -1,21 +1,21 @@
 import { sendCommand } from '../commands/sendCommand.js';
-import { queryRow } from '../database/query.js';
+import { queryRows } from '../database/query.js';
 import { isRecorder, STATE_BY_ACTION } from '../devices/deviceTypes.js';
 import { SCHEDULE_CAUSE } from '../events/causes.js';
 import { MINUTE_MS } from '../time.js';
 
-export const MAX_DISARM_DELAY_MS = 15 * MINUTE_MS;
+const MAX_DISARM_DELAY_MS = 15 * MINUTE_MS;
 
-async function hasLaterCctvCommand({ client, site }, at) {
-    const command = await queryRow(
+/** Returns the ids of the devices that a member or a rule has commanded since `at`. */
+async function findCommandedDeviceIds({ client, site }, at) {
+    const commands = await queryRows(
         client,
-        `SELECT id FROM commands
-         WHERE site_id = $1 AND created_at > $2 AND action IN ('arm', 'disarm')
-           AND status IN ('sent', 'confirmed') AND cause ->> 'source' <> 'schedule'
-         LIMIT 1`,
+        `SELECT device_id FROM commands
+         WHERE site_id = $1 AND created_at > $2
+           AND status IN ('sent', 'confirmed') AND cause ->> 'source' <> 'schedule'`,
         [site.id, at],
     );
-    return command !== undefined;
+    return commands.map(({ deviceId }) => deviceId);
 }
 
 // A recorder that restarts also reports a change, so a change alone never cancels an arm.
@@ -33,9 +33,10 @@ export async function runOccurrence(transaction, occurrence) {
     site.scheduledCctvState = STATE_BY_ACTION[action];
     site.scheduledCctvStateAt = at;
     if (isStaleDisarm(transaction, occurrence)) return;
-    if (await hasLaterCctvCommand(transaction, at)) return;
 
-    for (const recorder of devices.filter(isRecorder)) {
+    const commandedIds = await findCommandedDeviceIds(transaction, at);
+    const recorders = devices.filter(isRecorder).filter(({ id }) => !commandedIds.includes(id));
+    for (const recorder of recorders) {
         await sendCommand(transaction, recorder, { action, cause: SCHEDULE_CAUSE });
     }
 }

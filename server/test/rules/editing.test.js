@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MAX_RULE_COUNT } from '../../src/rules/rules.js';
 import { addMember, pairDevice, readEvents } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { createArmedSite, createRule, postRule, readRules } from './ruleFixtures.js';
@@ -87,6 +88,17 @@ test('an edit of a disabled rule leaves it disabled', async () => {
 
     const [{ action, enabled }] = await readRules(site);
     assert.deepEqual([action, enabled], ['arm', false]);
+});
+
+test('a rule past the limit is refused', async () => {
+    const site = await createArmedSite(server);
+    for (let index = 0; index < MAX_RULE_COUNT / 2; index += 1) {
+        const sensor = await pairDevice(server, site, { type: 'contactSensor' });
+        await createRule(site, { triggerDeviceId: sensor.id, triggerEvent: 'open' });
+        await createRule(site, { triggerDeviceId: sensor.id, triggerEvent: 'closed' });
+    }
+
+    assert.equal((await postRule(site)).body.message, 'A site can have up to 100 rules.');
 });
 
 test('the feed describes a deleted rule', async () => {

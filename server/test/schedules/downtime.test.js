@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readSite } from '../support/fixtures.js';
+import { pairDevice, readSite } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import {
     amendNextEvent,
@@ -49,6 +49,16 @@ test('a missed arm does not run after a member has disarmed', async () => {
     await disarmManually(site, '2027-01-11T18:10Z');
 
     assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), []);
+});
+
+test('a command to one recorder does not cancel the missed arm of another', async () => {
+    const site = await createScheduledSite(server, MONDAY_ARM);
+    const otherRecorder = await pairDevice(server, site, { type: 'cctv', state: 'disarmed' });
+    server.setTime('2027-01-11T18:10Z');
+    await site.admin.post(`${otherRecorder.path}/commands`, { action: 'arm' });
+    await server.deviceNetwork.confirmLastCommand(otherRecorder);
+
+    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
 });
 
 test('a missed disarm does not run after arming at the recorder', async () => {
