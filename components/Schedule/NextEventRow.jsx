@@ -1,13 +1,68 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { COLORS } from '../../constants/colors';
 import { ACTIONS } from '../../constants/devices';
-import { formatDateTime } from '../../utils/time';
-import InlineMessage from '../InlineMessage';
+import { useNow } from '../../hooks/useNow';
+import { selectIsOnline } from '../../store/connection/slice';
+import { formatOccurrenceTime, listOverrides } from '../../utils/schedule';
+import AppText from '../AppText';
+import AmendSheet from './AmendSheet';
+import OverrideLine from './OverrideLine';
+import ScheduleLine from './ScheduleLine';
 
-export default function NextEventRow({ site: { nextEvent, timeZone } }) {
+const MAX_OVERRIDE_LINE_COUNT = 2;
+
+function OverrideSummary({ site }) {
+    const overrides = listOverrides(site);
+    if (overrides.length > MAX_OVERRIDE_LINE_COUNT) {
+        return (
+            <ScheduleLine icon="skip-forward" color={COLORS.warning}>
+                {site.skippedOverrides.length} events skipped
+            </ScheduleLine>
+        );
+    }
+    return overrides.map((override) => (
+        <OverrideLine key={override.id} site={site} override={override} />
+    ));
+}
+
+export default function NextEventRow({ site }) {
+    const { nextEvent, timeZone, permissions } = site;
+    const isOnline = useSelector(selectIsOnline);
+    const now = useNow();
+    const [isAmending, setIsAmending] = useState(false);
+    const amendButton = { label: 'Amend', disabled: !isOnline, onPress: () => setIsAmending(true) };
+    const setUpButton = {
+        label: 'Set up',
+        'aria-label': 'Set up the schedule',
+        onPress: () => router.push(`/sites/${site.id}/schedule`),
+    };
+
     return (
-        <InlineMessage icon="clock">
-            {nextEvent
-                ? `Next: ${ACTIONS[nextEvent.action].label} · ${formatDateTime(nextEvent.at, timeZone)}`
-                : 'No scheduled events'}
-        </InlineMessage>
+        <View style={styles.lines}>
+            {nextEvent ? (
+                <ScheduleLine
+                    icon="clock"
+                    buttonProps={permissions.canAmendSchedule && amendButton}
+                >
+                    Next:{' '}
+                    <AppText variant="captionStrong">{ACTIONS[nextEvent.action].label}</AppText>
+                    {` · ${formatOccurrenceTime(nextEvent.at, timeZone, now)}`}
+                </ScheduleLine>
+            ) : (
+                <ScheduleLine icon="clock" buttonProps={permissions.canEditSchedule && setUpButton}>
+                    No scheduled events
+                </ScheduleLine>
+            )}
+            <OverrideSummary site={site} />
+            <AmendSheet visible={isAmending} site={site} onClose={() => setIsAmending(false)} />
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    // The touch targets overlap the card's own spacing.
+    lines: { marginVertical: -9 },
+});

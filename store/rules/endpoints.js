@@ -1,0 +1,45 @@
+import { api } from '../api';
+
+const RULES_PATH = '/sites/{siteId}/rules';
+const RULE_PATH = `${RULES_PATH}/{ruleId}`;
+
+const getRuleTags = (result, error, { siteId }) => [{ type: 'Rule', id: siteId }];
+
+export const rulesApi = api.injectEndpoints({
+    endpoints: (build) => ({
+        listRules: build.query({
+            query: (pathParams) => ({ path: RULES_PATH, pathParams }),
+            transformResponse: ({ items }) => items,
+            providesTags: getRuleTags,
+        }),
+        addRule: build.mutation({
+            query: ({ siteId, ...body }) => ({
+                method: 'POST',
+                path: RULES_PATH,
+                pathParams: { siteId },
+                body,
+            }),
+            invalidatesTags: getRuleTags,
+        }),
+        updateRule: build.mutation({
+            query: ({ siteId, ruleId, ...body }) => ({
+                method: 'PATCH',
+                path: RULE_PATH,
+                pathParams: { siteId, ruleId },
+                body,
+            }),
+            invalidatesTags: getRuleTags,
+        }),
+        deleteRule: build.mutation({
+            query: (pathParams) => ({ method: 'DELETE', path: RULE_PATH, pathParams }),
+            invalidatesTags: getRuleTags,
+        }),
+    }),
+});
+
+export const {
+    useListRulesQuery,
+    useAddRuleMutation,
+    useUpdateRuleMutation,
+    useDeleteRuleMutation,
+} = rulesApi;

@@ -1,0 +1,64 @@
+import { api } from '../api';
+
+const ENTRIES_PATH = '/sites/{siteId}/schedule-entries';
+const ENTRY_PATH = `${ENTRIES_PATH}/{entryId}`;
+const OVERRIDES_PATH = '/sites/{siteId}/schedule-overrides';
+
+const getScheduleTags = (result, error, { siteId }) => [{ type: 'Schedule', id: siteId }];
+
+export const scheduleApi = api.injectEndpoints({
+    endpoints: (build) => ({
+        listScheduleEntries: build.query({
+            query: (pathParams) => ({ path: ENTRIES_PATH, pathParams }),
+            transformResponse: ({ items }) => items,
+            providesTags: getScheduleTags,
+        }),
+        addScheduleEntries: build.mutation({
+            query: ({ siteId, ...body }) => ({
+                method: 'POST',
+                path: ENTRIES_PATH,
+                pathParams: { siteId },
+                body,
+            }),
+            invalidatesTags: getScheduleTags,
+        }),
+        updateScheduleEntry: build.mutation({
+            query: ({ siteId, entryId, ...body }) => ({
+                method: 'PATCH',
+                path: ENTRY_PATH,
+                pathParams: { siteId, entryId },
+                body,
+            }),
+            invalidatesTags: getScheduleTags,
+        }),
+        deleteScheduleEntry: build.mutation({
+            query: (pathParams) => ({ method: 'DELETE', path: ENTRY_PATH, pathParams }),
+            invalidatesTags: getScheduleTags,
+        }),
+        // The result of an override arrives on the socket, as the site's `nextEvent`.
+        saveScheduleOverride: build.mutation({
+            query: ({ siteId, ...body }) => ({
+                method: 'POST',
+                path: OVERRIDES_PATH,
+                pathParams: { siteId },
+                body,
+            }),
+        }),
+        undoScheduleOverride: build.mutation({
+            query: (pathParams) => ({
+                method: 'DELETE',
+                path: `${OVERRIDES_PATH}/{overrideId}`,
+                pathParams,
+            }),
+        }),
+    }),
+});
+
+export const {
+    useListScheduleEntriesQuery,
+    useAddScheduleEntriesMutation,
+    useUpdateScheduleEntryMutation,
+    useDeleteScheduleEntryMutation,
+    useSaveScheduleOverrideMutation,
+    useUndoScheduleOverrideMutation,
+} = scheduleApi;
