@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
+import AlertBanner from '../components/Alerts/AlertBanner';
 import { ICON_FONTS } from '../components/Icon';
 import OverlayProvider from '../components/OverlayProvider';
 import Toast from '../components/Toast';
@@ -43,6 +44,7 @@ export default function RootLayout() {
                         <Stack screenOptions={STACK_OPTIONS}>
                             <Stack.Protected guard={isSignedIn}>
                                 <Stack.Screen name="(tabs)" />
+                                <Stack.Screen name="alerts" />
                                 <Stack.Screen name="sites/new" />
                                 <Stack.Screen name="sites/[siteId]" />
                             </Stack.Protected>
@@ -51,6 +53,7 @@ export default function RootLayout() {
                             </Stack.Protected>
                         </Stack>
                     </OverlayProvider>
+                    {isSignedIn && <AlertBanner />}
                     <Toast />
                 </ThemeProvider>
             </KeyboardProvider>

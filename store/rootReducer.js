@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers } from '@reduxjs/toolkit';
 import { createTransform, persistReducer } from 'redux-persist';
+import { alertsSlice } from './alerts/slice';
 import { api } from './api';
 import { commandsSlice } from './commands/slice';
 import { connectionSlice } from './connection/slice';
@@ -44,6 +45,7 @@ export function createRootReducer() {
         devices: devicesSlice.reducer,
         commands: commandsSlice.reducer,
         feed: feedSlice.reducer,
+        alerts: alertsSlice.reducer,
         toast: toastSlice.reducer,
         [api.reducerPath]: api.reducer,
     });

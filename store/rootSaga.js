@@ -1,5 +1,6 @@
 import { REHYDRATE } from 'redux-persist';
 import { all, call, race, select, take } from 'redux-saga/effects';
+import { watchAlerts } from './alerts/saga';
 import { watchCommands } from './commands/saga';
 import { watchConnection } from './connection/saga';
 import { watchDevices } from './devices/saga';
@@ -15,6 +16,8 @@ const SIGNED_IN_SAGAS = [
     watchCommands,
     watchFeed,
     watchListChanges,
+    watchAlerts,
+    // Last, because the others take the actions that it starts with.
     watchConnection,
 ];
 

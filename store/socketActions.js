@@ -12,4 +12,6 @@ export const deviceStateReceived = createSocketAction('device:state');
 export const deviceRemoved = createSocketAction('device:removed');
 export const commandUpdateReceived = createSocketAction('command:update');
 export const eventReceived = createSocketAction('event:new');
+export const alertReceived = createSocketAction('alert:new');
+export const alertAcknowledged = createSocketAction('alert:acknowledged');
 export const sessionEnded = createSocketAction('session:ended');

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { selectUser } from '../../store/session/slice';
+import AlertBell from '../Alerts/AlertBell';
 import IconButton from '../IconButton';
 import TabHeader from '../TabHeader';
 
@@ -25,6 +26,7 @@ export default function SiteListHeader() {
                     onPress={() => router.push('/sites/new')}
                 />
             )}
+            <AlertBell />
         </TabHeader>
     );
 }

@@ -3,6 +3,7 @@ import { ACTIONS } from '../../constants/devices';
 import { startFakeRealtimeServer } from '../../dev/fakeRealtimeServer';
 import { addCleanupCallback } from './cleanup';
 import { startFakeApi } from './fakeApi';
+import { buildPreferences } from './memberRecords';
 import { buildEvent, buildUser } from './records';
 
 const EVENT_PAGE_SIZE = 50;
@@ -16,8 +17,10 @@ export async function startFakeBackend({
     sites = [],
     devices = [],
     events = [],
+    alerts = [],
     handlers: testHandlers,
 }) {
+    const preferences = buildPreferences();
     const findSite = (siteId) => sites.find(({ id }) => id === siteId);
     const findDevice = (deviceId) => devices.find(({ id }) => id === deviceId);
 
@@ -94,6 +97,12 @@ export async function startFakeBackend({
                 .map((recorder) => sendCommand(recorder, body.action)),
         }),
         listEvents,
+        listAlerts: () => ({
+            items: alerts,
+            unacknowledgedCount: alerts.filter((alert) => !alert.acknowledgedAt).length,
+        }),
+        getNotificationPreferences: () => preferences,
+        updateNotificationPreferences: ({ body }) => Object.assign(preferences, body),
         ...testHandlers,
     };
     const api = await startFakeApi(handlers);
@@ -115,6 +124,8 @@ export async function startFakeBackend({
         user,
         sites,
         devices,
+        alerts,
+        preferences,
         updateSite,
         updateDevice,
     };

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { createFakePush } from '../../dev/fakePush';
 
 // Tests set a value with `fireEvent(picker, 'select', date)`.
 function FakeDateTimePicker({ visible, title, onChange, onClose, ...pickerProps }) {
@@ -18,6 +19,7 @@ function FakeWebView(webViewProps) {
 export function createFakeServices(apiUrl) {
     return {
         apiUrl,
+        pushGateway: createFakePush(),
         signInWithProvider: jest.fn(async () => ({
             authorizationCode: 'code',
             codeVerifier: 'verifier',

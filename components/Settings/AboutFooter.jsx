@@ -1,0 +1,23 @@
+import Constants from 'expo-constants';
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/colors';
+import { SECTION_GAP } from '../../constants/layout';
+import { useServices } from '../../hooks/useServices';
+import AppText from '../AppText';
+
+/** An entry point can add its own `SettingsFooter` through `services`. */
+export default function AboutFooter() {
+    const { SettingsFooter } = useServices();
+    return (
+        <View style={styles.footer}>
+            <AppText variant="caption" color={COLORS.label}>
+                Palisade {Constants.expoConfig?.version}
+            </AppText>
+            {SettingsFooter && <SettingsFooter />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    footer: { alignItems: 'center', marginTop: SECTION_GAP + 8 },
+});

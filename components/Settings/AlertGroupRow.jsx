@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import Row from '../Row';
+import RowGroup from '../RowGroup';
+import Sheet from '../Sheet';
+import PreferenceRow from './PreferenceRow';
+
+function describeGroup({ types }, preferences) {
+    const enabledCount = types.filter((type) => preferences[type]).length;
+    if (enabledCount === 0) return 'All off';
+    return enabledCount === types.length
+        ? `All ${enabledCount} on`
+        : `${enabledCount} of ${types.length} on`;
+}
+
+export default function AlertGroupRow({ group, preferences }) {
+    const [isOpen, setIsOpen] = useState(false);
+
+    return (
+        <>
+            <Row
+                icon={group.icon}
+                title={group.label}
+                subtitle={describeGroup(group, preferences)}
+                onPress={() => setIsOpen(true)}
+            />
+            <Sheet
+                visible={isOpen}
+                title={group.label}
+                subtitle="Alerts that are off still appear under the bell."
+                onClose={() => setIsOpen(false)}
+            >
+                <RowGroup>
+                    {group.types.map((type) => (
+                        <PreferenceRow key={type} name={type} preferences={preferences} />
+                    ))}
+                </RowGroup>
+            </Sheet>
+        </>
+    );
+}

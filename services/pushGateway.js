@@ -1,0 +1,48 @@
+import { connectSocket } from './socket';
+
+/**
+ * @typedef {import('./apiSchema').components['schemas']['Alert']} Alert
+ *
+ * @typedef {object} PushGateway
+ * @property {(token: string) => Promise<{ isPermissionGranted: boolean }>} register Subscribes to
+ * the alerts of the session's user, in place of any earlier subscription.
+ * @property {() => void} unregister
+ * @property {(handler: (alert: Alert, status: 'shown' | 'notShown' | 'tapped') => void) => () => void} onAlert
+ * `status` says what happened to the alert's notification. Returns a function that unsubscribes.
+ */
+
+/**
+ * Receives alerts from our own server and shows them with `localNotifications`.
+ * @returns {PushGateway}
+ */
+export function createPushGateway(apiUrl, localNotifications) {
+    const handlers = new Set();
+    let connection;
+
+    async function handlePush(alert) {
+        const isShown = await localNotifications.showAlert(alert);
+        handlers.forEach((handler) => handler(alert, isShown ? 'shown' : 'notShown'));
+    }
+
+    return {
+        async register(token) {
+            connection?.close();
+            // Without `lastEventIds` the server replays nothing.
+            connection = connectSocket(apiUrl, () => ({ token }));
+            connection.socket.on('alert:push', handlePush);
+            return { isPermissionGranted: await localNotifications.requestPermission() };
+        },
+        unregister() {
+            connection?.close();
+            localNotifications.dismissAll();
+        },
+        onAlert(handler) {
+            handlers.add(handler);
+            const removeTapHandler = localNotifications.onTap((alert) => handler(alert, 'tapped'));
+            return () => {
+                handlers.delete(handler);
+                removeTapHandler();
+            };
+        },
+    };
+}

@@ -1,0 +1,193 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { ApiRefusal } from '../support/fakeApi';
+import { press, typeInto } from '../support/interactions';
+import { buildInvitation, buildMember } from '../support/memberRecords';
+import { buildDevice, buildSite, buildUser } from '../support/records';
+import { renderApp } from '../support/renderApp';
+
+/** Opens Users as a member at `level`, on a site that also has Tom and one invitation. */
+async function openUsers({ level = 'admin', tomFields, handlers } = {}) {
+    const user = buildUser();
+    const site = buildSite({ level });
+    const gate = buildDevice(site);
+    const tom = buildMember(site, tomFields);
+    const members = [
+        buildMember(site, { userId: user.id, displayName: user.displayName, level }),
+        tom,
+    ];
+    const invitations = [buildInvitation(site)];
+    const app = await renderApp({
+        path: `/sites/${site.id}/users`,
+        user,
+        sites: [site],
+        devices: [gate, buildDevice(site, { type: 'keybox', name: 'Key box' })],
+        handlers: {
+            listMembers: () => ({ items: members }),
+            updateMember: ({ body }) => Object.assign(tom, body),
+            removeMember: () => void members.pop(),
+            listInvitations: () => ({ items: invitations }),
+            createInvitation: ({ body }) => buildInvitation(site, body),
+            resendInvitation: () => invitations[0],
+            cancelInvitation: () => void invitations.pop(),
+            ...handlers,
+        },
+    });
+    return { ...app, site, gate, tom };
+}
+
+const createRefusal = (status, body) => () => {
+    throw new ApiRefusal(status, body);
+};
+
+async function expectLevelOptions(labels) {
+    const group = await screen.findByLabelText('Level');
+    expect(
+        within(group)
+            .getAllByText(/./)
+            .map(({ props }) => props.children),
+    ).toEqual(labels);
+}
+
+test.each([
+    ['a member', /Tom Okafor/],
+    ['an invitation', 'Invite someone'],
+])('check 8: a manager is offered no admin level for %s', async (description, buttonName) => {
+    await openUsers({ level: 'manager' });
+
+    await press(buttonName);
+
+    await expectLevelOptions(['User', 'Manager']);
+});
+
+test("check 8: a refused change shows the server's message and keeps the choice", async () => {
+    const updateMember = createRefusal(403, { errorCode: 'forbidden', message: 'Not allowed.' });
+    await openUsers({ level: 'manager', handlers: { updateMember } });
+    await press(/Tom Okafor/);
+    await press('Manager', 'radio');
+
+    await press('Save');
+
+    expect(await screen.findByRole('status')).toHaveTextContent(/Not allowed\./);
+    expect(screen.getByRole('radio', { name: 'Manager' })).toBeChecked();
+});
+
+test('an admin is offered every level', async () => {
+    await openUsers();
+
+    await press(/Tom Okafor/);
+
+    await expectLevelOptions(['User', 'Manager', 'Admin']);
+});
+
+test('a manager sees an admin but cannot open them', async () => {
+    await openUsers({ level: 'manager', tomFields: { level: 'admin' } });
+
+    await screen.findByText('Tom Okafor');
+
+    expect(screen.queryByRole('button', { name: /Tom Okafor/ })).toBeNull();
+});
+
+test('a keyholder cannot see the users', async () => {
+    await openUsers({ level: 'user' });
+
+    expect(await screen.findByText('Not available at your level')).toBeOnTheScreen();
+});
+
+test("saving a keyholder's locks and arming updates the list", async () => {
+    const { tom, gate } = await openUsers();
+    await press(/Tom Okafor/);
+    await press('Open Main gate', 'switch');
+    await press('Arm and disarm', 'switch');
+
+    await press('Save');
+
+    expect(await screen.findByText('User · 1 lock · can arm')).toBeOnTheScreen();
+    expect(tom.lockIds).toEqual([gate.id]);
+});
+
+test('the removal confirmation counts the codes that it revokes', async () => {
+    await openUsers({ tomFields: { level: 'manager', activeCodeCount: 3 } });
+    await press(/Tom Okafor/);
+
+    await press('Remove from Yard A');
+
+    expect(await screen.findByText(/This revokes their 3 access codes\./)).toBeOnTheScreen();
+});
+
+test('a demotion warns about the codes that it revokes', async () => {
+    await openUsers({ tomFields: { level: 'manager', activeCodeCount: 1 } });
+    await press(/Tom Okafor/);
+
+    await press('User', 'radio');
+
+    expect(await screen.findByText('This revokes their 1 access code.')).toBeOnTheScreen();
+});
+
+test('a removed member leaves the list', async () => {
+    await openUsers();
+    await press(/Tom Okafor/);
+    await press('Remove from Yard A');
+
+    await press('Remove');
+
+    expect(await screen.findByText('1 member')).toBeOnTheScreen();
+});
+
+test('the only admin is told why they cannot leave', async () => {
+    await openUsers();
+
+    await press(/\(you\)/);
+
+    expect(await screen.findByText('You are the only admin')).toBeOnTheScreen();
+});
+
+test('an invitation carries the trimmed address and the chosen lock', async () => {
+    const { backend, gate } = await openUsers();
+    await press('Invite someone');
+    await typeInto('E-mail address', ' ana@example.com ');
+    await press('Open Main gate', 'switch');
+
+    await press('Send invitation');
+
+    expect(await screen.findByRole('status')).toHaveTextContent(/Invitation sent/);
+    expect(backend.getRequests('createInvitation')[0].body).toEqual({
+        email: 'ana@example.com',
+        level: 'user',
+        canArm: false,
+        lockIds: [gate.id],
+    });
+});
+
+test.each([
+    ['ana', /Enter one e-mail address/],
+    ['tom@example.com', 'Already a member.'],
+])('inviting %s shows its error on the field', async (email, message) => {
+    const body = { errorCode: 'conflict', message: 'Already a member.', field: 'email' };
+    await openUsers({ handlers: { createInvitation: createRefusal(409, body) } });
+    await press('Invite someone');
+    await typeInto('E-mail address', email);
+
+    await press('Send invitation');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.queryByRole('status')).toBeNull();
+});
+
+test('an invitation can be re-sent', async () => {
+    await openUsers();
+    await press(/sam@example.com/);
+
+    await press('Re-send');
+
+    expect(await screen.findByRole('status')).toHaveTextContent(/Invitation sent again/);
+});
+
+test('a cancelled invitation leaves the list', async () => {
+    await openUsers();
+    await press(/sam@example.com/);
+    await press('Cancel invitation');
+
+    await press('Withdraw');
+
+    await waitFor(() => expect(screen.queryByText('Invited')).toBeNull());
+});
