@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
     Easing,
@@ -43,6 +43,8 @@ function OverlayLayer({ visible, onClose, renderContent }) {
  * which would cover toasts. The content has no route context, so it takes the site as a prop.
  */
 export default function Overlay({ visible, ...layerProps }) {
+    // The portal host gives its children no keys, so closing one overlay would remount the others.
+    const layerKey = useId();
     const [isMounted, setIsMounted] = useState(visible);
     if (visible && !isMounted) setIsMounted(true);
 
@@ -55,7 +57,7 @@ export default function Overlay({ visible, ...layerProps }) {
     if (!isMounted) return null;
     return (
         <Portal>
-            <OverlayLayer visible={visible} {...layerProps} />
+            <OverlayLayer key={layerKey} visible={visible} {...layerProps} />
         </Portal>
     );
 }
