@@ -1,4 +1,4 @@
-import { sortBy } from 'lodash-es';
+import { max, sortBy } from 'lodash-es';
 import moment from 'moment-timezone';
 import { DEVICE_TYPES } from '../../../src/devices/deviceTypes.js';
 import { updateDevice } from '../../../src/devices/siteDevices.js';
@@ -12,7 +12,6 @@ import { TIME_ZONE } from '../sampleSites.js';
 const DAY_OFFSETS = [-2, -1, 0];
 // People are not punctual: their changes move by this much from one day to the next.
 const DAILY_DRIFT_MINUTES = -3;
-const ROUTINE_CUTOFF_MS = 40 * MINUTE_MS;
 const CAUSE_BY_ORIGIN = { schedule: SCHEDULE_CAUSE, sensor: SENSOR_CAUSE };
 
 function listRoutineChanges(routine, { now, users }) {
@@ -27,7 +26,7 @@ function listRoutineChanges(routine, { now, users }) {
             return { deviceName, state, cause, at: at.toDate() };
         });
     });
-    return changes.filter(({ at }) => now - at > ROUTINE_CUTOFF_MS);
+    return changes.filter(({ at }) => at < now);
 }
 
 /** Returns the changes, a minute apart, that take `devices` from the routine to their own states. */
@@ -38,6 +37,7 @@ function listLastVisitChanges(routine, { now, users, devices, routineChanges }) 
     });
     // A visitor disarms first and arms last.
     const orderedDevices = sortBy(changedDevices, ({ state }) => state === 'armed');
+    const lastRoutineAt = max(routineChanges.map(({ at }) => at));
     return orderedDevices.map(({ name, type, state }, index) => {
         const ageMinutes = routine.lastVisitAgeMinutes + orderedDevices.length - 1 - index;
         const isSensor = DEVICE_TYPES[type].actions.length === 0;
@@ -45,7 +45,7 @@ function listLastVisitChanges(routine, { now, users, devices, routineChanges }) 
             deviceName: name,
             state,
             cause: isSensor ? SENSOR_CAUSE : createManualCause(users[routine.lastVisitor]),
-            at: addMilliseconds(now, -ageMinutes * MINUTE_MS),
+            at: max([addMilliseconds(now, -ageMinutes * MINUTE_MS), lastRoutineAt]),
         };
     });
 }
