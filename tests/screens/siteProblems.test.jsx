@@ -121,6 +121,16 @@ describe('Control', () => {
         expect(await screen.findByText('Last seen')).toBeOnTheScreen();
     });
 
+    test('shows the last state of an offline recorder, with its age', async () => {
+        const { backend, site } = await openControl({ cctvState: 'armed' });
+        await screen.findByRole('heading', { name: 'Armed' });
+
+        backend.updateDevice(backend.devices[0], { isOffline: true });
+        backend.updateSite(site, { cctvState: 'unknown' });
+
+        expect(await screen.findByText('Armed when last seen, just now')).toBeOnTheScreen();
+    });
+
     test('names the open entrances, and keeps Arm one tap', async () => {
         const deviceFields = [
             { state: 'open' },
