@@ -5,6 +5,7 @@ import { createLogger } from '../src/createLogger.js';
 import { startServer } from '../src/startServer.js';
 import { startBroker } from './broker.js';
 import browserPreview from './browserPreview.js';
+import { createDevCameraInput } from './camera/createDevCameraInput.js';
 import { createSettings } from './createSettings.js';
 import { prepareDatabase } from './database.js';
 import { startInbox } from './inbox.js';
@@ -34,7 +35,13 @@ async function startServices(services, { databaseName, host, ports, logger }) {
 
     const settings = createSettings({ host, port: ports.api, databaseUrl, ...services });
     const identityProvider = createIdentityProvider(settings);
-    const dependencies = { settings, logger, getNow: () => new Date(), identityProvider };
+    const dependencies = {
+        settings,
+        logger,
+        getNow: () => new Date(),
+        identityProvider,
+        createCameraInput: createDevCameraInput,
+    };
     await seedDatabase(dependencies);
 
     const isSubscribed = watchReportSubscription(services.broker);

@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import { createIdentityProvider } from './auth/createIdentityProvider.js';
 import { createLogger } from './createLogger.js';
+import { createRtspInput } from './live-view/createRtspInput.js';
 import { readSettings } from './settings.js';
 import { startServer } from './startServer.js';
 
@@ -13,6 +14,7 @@ try {
         logger,
         getNow: () => new Date(),
         identityProvider: createIdentityProvider(settings),
+        createCameraInput: createRtspInput,
     });
     closeWithGrace({ logger }, async ({ err }) => {
         if (err) logger.error({ err }, 'Stopping after an uncaught error');

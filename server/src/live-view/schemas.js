@@ -1,9 +1,23 @@
-import { createNullableSchema, PRINTABLE_TEXT_PATTERN } from '../schemas.js';
+import {
+    createNullableSchema,
+    createObjectSchema,
+    PRINTABLE_TEXT_PATTERN,
+    stringSchema,
+} from '../schemas.js';
 
-const textSchema = { type: 'string', maxLength: 500, pattern: PRINTABLE_TEXT_PATTERN };
+const textSchema = {
+    type: 'string',
+    maxLength: 500,
+    pattern: PRINTABLE_TEXT_PATTERN,
+    'x-message': 'Use one line of 500 characters or fewer.',
+};
+const trimmedTextSchema = { ...textSchema, transform: ['trim'] };
 
 export const cameraInputProperties = {
-    rtspUrl: createNullableSchema(textSchema),
-    rtspUsername: textSchema,
+    rtspUrl: createNullableSchema(trimmedTextSchema),
+    rtspUsername: trimmedTextSchema,
     rtspPassword: textSchema,
 };
+
+export const tokenQuerySchema = createObjectSchema({ token: stringSchema });
+export const playerLinkSchema = createObjectSchema({ url: stringSchema });

@@ -1,6 +1,7 @@
 import { canCreateSites } from '../auth/users.js';
 import { queryRow, runTransaction } from '../database/query.js';
 import { createForbiddenError } from '../errors.js';
+import { applyCameraInput } from '../live-view/applyCameraInput.js';
 import { emitMembershipChanged } from '../realtime/messages.js';
 import { beginSiteTransaction, saveSiteTransaction } from './changeSite.js';
 import { resolveTimeZone } from './resolveTimeZone.js';
@@ -24,12 +25,13 @@ export async function createSite(context, user, input) {
                 context.getNow(),
             ],
         );
-        await queryRow(
+        const membership = await queryRow(
             client,
-            "INSERT INTO memberships (site_id, user_id, level) VALUES ($1, $2, 'admin')",
+            "INSERT INTO memberships (site_id, user_id, level) VALUES ($1, $2, 'admin') RETURNING *",
             [siteId, user.id],
         );
         const transaction = await beginSiteTransaction(context, client, siteId);
+        applyCameraInput(transaction, input, membership);
         emitMembershipChanged(transaction, user.id);
         await saveSiteTransaction(transaction);
         return siteId;

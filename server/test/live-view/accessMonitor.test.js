@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { PassThrough } from 'node:stream';
+import { test } from 'node:test';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { CHECK_INTERVAL_MS, createAccessMonitor } from '../../src/live-view/createAccessMonitor.js';
+import { createLogger } from '../../src/createLogger.js';
+
+const SITE = { id: 'site-1', rtspUrl: 'rtsp://camera.invalid/gate' };
+
+/** Watches one viewer against a database whose every query returns `database.rows`. */
+function watchViewer(database) {
+    const monitor = createAccessMonitor({
+        pool: { query: async () => database },
+        getNow: () => new Date(),
+        logger: createLogger({ level: 'silent' }),
+    });
+    const output = new PassThrough();
+    monitor.watchViewer({ grant: { siteId: SITE.id }, site: SITE, output });
+    return output;
+}
+
+test('access that ended just before watching began ends the video', async () => {
+    const output = watchViewer({ rows: [] });
+
+    await flushPromises();
+
+    assert.equal(output.destroyed, true);
+});
+
+test('the periodic check ends video whose removal message was lost', async (t) => {
+    t.mock.timers.enable({ apis: ['setInterval'] });
+    const database = { rows: [SITE] };
+    const output = watchViewer(database);
+    await flushPromises();
+    assert.equal(output.destroyed, false);
+
+    database.rows = [];
+    t.mock.timers.tick(CHECK_INTERVAL_MS);
+    await flushPromises();
+
+    assert.equal(output.destroyed, true);
+});
