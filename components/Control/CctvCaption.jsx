@@ -8,7 +8,6 @@ import { describeCause } from '../../utils/events/describeCause';
 import { joinParts } from '../../utils/text';
 import { formatPastTime } from '../../utils/time';
 import AppText from '../AppText';
-import DeviceNote from '../Devices/DeviceNote';
 
 function describeUnknownState(recorders) {
     if (recorders.some((recorder) => recorder.isOffline)) return 'The recorder is offline';
@@ -34,18 +33,9 @@ export default function CctvCaption({ site }) {
         recorders.map(({ id }) => selectCommandFailure(state, id)).find(Boolean),
     );
 
-    // Several recorders have their own tiles, which show the same note.
-    const isOnlyRecorderOffline = recorders.length === 1 && recorders[0].isOffline;
-
     return (
-        <>
-            <AppText
-                variant="caption"
-                color={failureMessage ? COLORS.warning : COLORS.secondaryText}
-            >
-                {failureMessage ?? describeState(site, recorders, now)}
-            </AppText>
-            {isOnlyRecorderOffline && recorders[0].lastSeen && <DeviceNote device={recorders[0]} />}
-        </>
+        <AppText variant="caption" color={failureMessage ? COLORS.warning : COLORS.secondaryText}>
+            {failureMessage ?? describeState(site, recorders, now)}
+        </AppText>
     );
 }
