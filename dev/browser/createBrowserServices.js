@@ -1,5 +1,6 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import BrowserWebView from './BrowserWebView';
 
 /** Stand-ins for the services that need a phone. */
 export function createBrowserServices() {
@@ -8,6 +9,7 @@ export function createBrowserServices() {
 
     return {
         DateTimePicker: BrowserDateTimePicker,
+        WebView: BrowserWebView,
         shareText: async (message) => window.alert(message),
         // Each browser test sets this to the address of its own server.
         ...(window.testApiUrl && { apiUrl: window.testApiUrl }),

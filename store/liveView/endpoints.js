@@ -1,0 +1,15 @@
+import { api } from '../api';
+
+export const liveViewApi = api.injectEndpoints({
+    endpoints: (build) => ({
+        createLiveViewToken: build.mutation({
+            query: (pathParams) => ({
+                method: 'POST',
+                path: '/sites/{siteId}/live-view-tokens',
+                pathParams,
+            }),
+        }),
+    }),
+});
+
+export const { useCreateLiveViewTokenMutation } = liveViewApi;
