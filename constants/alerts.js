@@ -68,7 +68,7 @@ export const ALERT_TYPES = {
     },
     reportLimit: {
         label: 'Too many reports',
-        description: 'A device keeps repeating itself',
+        description: 'A device is misbehaving',
         icon: 'pulse',
     },
 };

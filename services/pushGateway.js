@@ -20,7 +20,8 @@ export function createPushGateway(apiUrl, localNotifications) {
     let connection;
 
     async function handlePush(alert) {
-        const isShown = await localNotifications.showAlert(alert);
+        // After a failure, as after a denied permission, the app shows the alert itself.
+        const isShown = await localNotifications.showAlert(alert).catch(() => false);
         handlers.forEach((handler) => handler(alert, isShown ? 'shown' : 'notShown'));
     }
 

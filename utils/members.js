@@ -25,12 +25,13 @@ export function describeAccess({ level, canArm, lockIds, lockCount = lockIds.len
 }
 
 /** Says what ends with the member's permission to manage, or returns '' if nothing does. */
-export function describeRevocations({ activeCodeCount, pendingInvitationCount }, possessive) {
+export function describeRevocations({ activeCodeCount, pendingInvitationCount, isSelf }) {
     const effects = [
-        activeCodeCount > 0 &&
-            `revokes ${possessive} ${formatCount(activeCodeCount, 'access code')}`,
+        activeCodeCount > 0 && `revokes ${formatCount(activeCodeCount, 'access code')}`,
         pendingInvitationCount > 0 &&
-            `cancels ${possessive} ${formatCount(pendingInvitationCount, 'invitation')}`,
+            `cancels ${formatCount(pendingInvitationCount, 'invitation')}`,
     ].filter(Boolean);
-    return effects.length > 0 ? `This ${effects.join(' and ')}.` : '';
+    return effects.length > 0
+        ? `This ${effects.join(' and ')} that ${isSelf ? 'you' : 'they'} created.`
+        : '';
 }

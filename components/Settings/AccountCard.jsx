@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectUser, signOutRequested } from '../../store/session/slice';
 import Avatar from '../Avatar';
 import ConfirmDialog from '../ConfirmDialog';
@@ -11,6 +12,7 @@ import TextButton from '../TextButton';
 export default function AccountCard() {
     const dispatch = useDispatch();
     const user = useSelector(selectUser);
+    const isCompact = useIsCompact();
     const [isConfirming, setIsConfirming] = useState(false);
     if (!user) return null;
 
@@ -18,7 +20,7 @@ export default function AccountCard() {
         <>
             <RowGroup>
                 <Row
-                    leading={<Avatar name={user.displayName} />}
+                    leading={!isCompact && <Avatar name={user.displayName} />}
                     title={user.displayName}
                     subtitle={user.email}
                     trailing={

@@ -29,7 +29,7 @@ function renderSwitches(preferences) {
             </RowGroup>
             <InlineMessage icon="info" color={preferences.emailCopies ? undefined : COLORS.warning}>
                 {preferences.emailCopies
-                    ? 'While Palisade is closed or in the background, alerts reach you by e-mail.'
+                    ? 'E-mail is how alerts reach you while Palisade is closed or in the background.'
                     : 'Without e-mail, alerts will not reach you while Palisade is closed or in the background.'}
             </InlineMessage>
         </>

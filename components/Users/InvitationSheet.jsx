@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
 import { useApiAction } from '../../hooks/useApiAction';
+import { useSiteDevices } from '../../hooks/useSiteDevices';
 import { selectIsOnline } from '../../store/connection/slice';
 import {
     useCancelInvitationMutation,
@@ -20,6 +21,7 @@ export default function InvitationSheet({ visible, site, invitation, onClose }) 
     const runAction = useApiAction();
     const [resendInvitation, { isLoading }] = useResendInvitationMutation();
     const [cancelInvitation] = useCancelInvitationMutation();
+    const locks = useSiteDevices(site.id, ({ id }) => invitation.lockIds.includes(id));
     const ids = { siteId: site.id, invitationId: invitation.id };
     const isExpired = invitation.status === 'expired';
 
@@ -35,10 +37,17 @@ export default function InvitationSheet({ visible, site, invitation, onClose }) 
                     title="Invited as"
                     subtitle={describeAccess(invitation)}
                 />
+                {locks.length > 0 && (
+                    <Row
+                        icon="lock-outline"
+                        title="Can open"
+                        subtitle={locks.map(({ name }) => name).join(', ')}
+                    />
+                )}
                 <Row
                     icon="clock-outline"
                     iconColor={isExpired ? COLORS.warning : undefined}
-                    title={isExpired ? 'Expired' : 'Open until'}
+                    title={isExpired ? 'Expired' : 'Valid until'}
                     subtitle={joinParts(
                         formatDateTime(invitation.expiresAt, site.timeZone),
                         formatForeignTimeZone(invitation.expiresAt, site.timeZone),

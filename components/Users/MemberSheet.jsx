@@ -49,7 +49,7 @@ function MemberForm({ site, member, onClose }) {
     const { isDirty } = form.formState;
     useSheetGuard(isDirty);
 
-    const revocations = describeRevocations(member, member.isSelf ? 'your' : 'their');
+    const revocations = describeRevocations(member);
     const isSteppingDown = member.isSelf && level !== member.level;
 
     return (

@@ -1,4 +1,4 @@
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { useListPadding } from '../../hooks/useListPadding';
 import { canManageLevel, describeAccess } from '../../utils/members';
@@ -79,7 +79,11 @@ export default function UserList({ site, members, invitations, onSelect, onInvit
             contentContainerStyle={padding}
             refreshControl={<PullToRefresh onRefresh={onRefresh} />}
             ListFooterComponent={members.length + invitations.length === 1 ? soleMemberState : null}
-            ListFooterComponentStyle={{ flexGrow: 1 }}
+            ListFooterComponentStyle={styles.footer}
         />
     );
 }
+
+const styles = StyleSheet.create({
+    footer: { flexGrow: 1 },
+});

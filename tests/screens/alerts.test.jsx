@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakePush } from '../../dev/fakePush';
 import { signOutRequested } from '../../store/session/slice';
 import { press } from '../support/interactions';
 import { buildAlert } from '../support/memberRecords';
@@ -84,6 +85,25 @@ test('tapping a listed alert opens its site', async () => {
 
 test('tapping a notification opens its site', async () => {
     await emitFakeAlert('flood', 'tapped');
+
+    expect(await findControlScreen()).toBeOnTheScreen();
+});
+
+test("tapping a notification leaves another site's screen for its own site", async () => {
+    const sites = [buildSite(), buildSite({ name: 'Yard B' })];
+    const { services } = await renderApp({ path: `/sites/${sites[0].id}/pair-device`, sites });
+    await screen.findByLabelText('Serial number');
+
+    act(() => services.pushGateway.emitAlert('flood', sites[1], 'tapped'));
+
+    expect(await screen.findByRole('heading', { name: 'Yard B' })).toBeOnTheScreen();
+});
+
+test('the tap that launched the app opens its site', async () => {
+    const site = buildSite();
+    const onAlert = (handler) => handler(buildAlert(site), 'tapped');
+
+    await renderApp({ sites: [site], services: { pushGateway: { ...createFakePush(), onAlert } } });
 
     expect(await findControlScreen()).toBeOnTheScreen();
 });

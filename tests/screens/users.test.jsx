@@ -2,7 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { ApiRefusal } from '../support/fakeApi';
 import { press, typeInto } from '../support/interactions';
 import { buildInvitation, buildMember } from '../support/memberRecords';
-import { buildDevice, buildSite, buildUser } from '../support/records';
+import { buildDevice, buildEvent, buildSite, buildUser } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 /** Opens Users as a member at `level`, on a site that also has Tom and one invitation. */
@@ -105,13 +105,29 @@ test("saving a keyholder's locks and arming updates the list", async () => {
     expect(tom.lockIds).toEqual([gate.id]);
 });
 
+test("another manager's change reaches an open sheet and keeps the unsaved edit", async () => {
+    const { backend, tom, gate } = await openUsers();
+    await press(/Tom Okafor/);
+    await press('Open Main gate', 'switch');
+
+    tom.canArm = true;
+    const details = { memberName: 'Tom Okafor', level: 'user', canArm: true, lockCount: 0 };
+    backend.realtime.emitEvent(buildEvent(gate, { kind: 'memberChanged', details }));
+    await screen.findByRole('switch', { name: 'Arm and disarm', checked: true });
+    await press('Save');
+
+    await waitFor(() => expect(tom).toMatchObject({ canArm: true, lockIds: [gate.id] }));
+});
+
 test('the removal confirmation counts the codes that it revokes', async () => {
     await openUsers({ tomFields: { level: 'manager', activeCodeCount: 3 } });
     await press(/Tom Okafor/);
 
     await press('Remove from Yard A');
 
-    expect(await screen.findByText(/This revokes their 3 access codes\./)).toBeOnTheScreen();
+    expect(
+        await screen.findByText(/This revokes 3 access codes that they created\./),
+    ).toBeOnTheScreen();
 });
 
 test('a demotion warns about the codes that it revokes', async () => {
@@ -120,7 +136,9 @@ test('a demotion warns about the codes that it revokes', async () => {
 
     await press('User', 'radio');
 
-    expect(await screen.findByText('This revokes their 1 access code.')).toBeOnTheScreen();
+    expect(
+        await screen.findByText('This revokes 1 access code that they created.'),
+    ).toBeOnTheScreen();
 });
 
 test('a removed member leaves the list', async () => {

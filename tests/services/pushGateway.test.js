@@ -62,6 +62,15 @@ test('without permission an alert still reaches the handler', async () => {
     expect(registration).toEqual({ isPermissionGranted: false });
 });
 
+test('an alert whose notification fails still reaches the handler', async () => {
+    Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Native failure'));
+    const { realtime, handler } = await registerGateway();
+
+    realtime.emit('alert:push', alert);
+
+    await waitFor(() => expect(handler).toHaveBeenCalledWith(alert, 'notShown'));
+});
+
 test('registering again prompts no second time and delivers each alert once', async () => {
     const { gateway, realtime, handler } = await registerGateway();
     const laterAlert = buildAlert(buildSite());

@@ -95,7 +95,7 @@ test("the mail names the site, the device and the site's time", async () => {
     const [mail] = await deliverMail(server);
 
     assert.equal(mail.subject, 'Yard A: Water detected at Pump room');
-    assert.match(mail.text, /Mon 11 Jan, 13:00 \(Warsaw time\)/);
+    assert.match(mail.text, /Mon 11 Jan, 13:00 \(Warsaw\stime\)/);
 });
 
 test('a device that alerts every minute is mailed once in five minutes', async () => {

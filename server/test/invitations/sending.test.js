@@ -30,7 +30,7 @@ test('the mail names the inviter, the site, the access and the deadline', async 
     assert.deepEqual(mail.to, [INVITED_EMAIL]);
     assert.equal(mail.subject, 'Test Admin invited you to Yard A on Palisade');
     for (const body of [mail.text, mail.html]) {
-        assert.match(body, /open Main gate.*Mon 18 Jan, 12:00 \(London time\)/s);
+        assert.match(body, /open Main gate.*Mon 18 Jan, 12:00 \(London\stime\)/s);
     }
 });
 
