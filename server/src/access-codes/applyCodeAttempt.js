@@ -38,7 +38,7 @@ async function acceptCode(transaction, lock, accessCode) {
     ]);
     // Superseding a pending `open` would record a failure for a lock that is opening.
     if (lock.pendingCommand?.action === 'open') return;
-    await sendCommand(transaction, lock, { action: 'open', cause: createCodeCause(accessCode) });
+    sendCommand(transaction, lock, { action: 'open', cause: createCodeCause(accessCode) });
 }
 
 /** Answers a keypad with `open` or `rejectCode`. A redelivered attempt is ignored. */

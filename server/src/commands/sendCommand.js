@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { queryRow } from '../database/query.js';
 import { updateDevice } from '../devices/siteDevices.js';
 import { emitToSite } from '../realtime/messages.js';
 import { addMilliseconds, getEarlierInstant, SECOND_MS } from '../time.js';
@@ -42,28 +41,27 @@ function getAutomaticArm(device, { action, cause, now }) {
 }
 
 /** Stores and publishes a command. It supersedes the device's pending command, if there is one. */
-export async function sendCommand(transaction, device, { action, cause, expiresAt }) {
-    const { context, client, site, now } = transaction;
+export function sendCommand(transaction, device, { action, cause, expiresAt }) {
+    const { context, site, now } = transaction;
     if (device.pendingCommand) {
-        await settleCommand(transaction, device.pendingCommand, {
+        settleCommand(transaction, device.pendingCommand, {
             status: 'failed',
             errorMessage: 'A newer command replaced this one.',
         });
     }
-    const command = await queryRow(
-        client,
-        `INSERT INTO commands (id, site_id, device_id, action, cause, status, created_at, deadline_at)
-         VALUES ($1, $2, $3, $4, $5, 'sent', $6, $7) RETURNING *`,
-        [
-            randomUUID(),
-            site.id,
-            device.id,
-            action,
-            cause,
-            now,
-            addMilliseconds(now, COMMAND_TIMEOUT_MS),
-        ],
-    );
+    const command = {
+        id: randomUUID(),
+        siteId: site.id,
+        deviceId: device.id,
+        action,
+        cause,
+        status: 'sent',
+        errorMessage: null,
+        isAnswered: false,
+        createdAt: now,
+        deadlineAt: addMilliseconds(now, COMMAND_TIMEOUT_MS),
+    };
+    transaction.changedCommands.add(command);
     updateDevice(transaction, device, {
         automaticArm: getAutomaticArm(device, { action, cause, now }),
     });
@@ -73,7 +71,7 @@ export async function sendCommand(transaction, device, { action, cause, expiresA
             errorMessage: 'The server cannot reach devices right now.',
         });
     }
-    updateDevice(transaction, device, { pendingCommand: { id: command.id, action } });
+    updateDevice(transaction, device, { pendingCommand: command });
     emitToSite(transaction, 'command:update', serializeCommand(command, device));
     queueDeviceCommand(transaction, device, { action, commandId: command.id, expiresAt });
     return command;

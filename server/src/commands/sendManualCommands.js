@@ -13,21 +13,19 @@ function assertDeviceAcceptsCommand(device, action) {
 }
 
 /** Sends a member's command to all of `devices`, or to none. */
-export async function sendManualCommands(transaction, devices, { input, cause }) {
+export function sendManualCommands(transaction, devices, { input, cause }) {
     const expiresAt = input.expiresAt && new Date(input.expiresAt);
     if (expiresAt && !(expiresAt > transaction.now)) {
         throw createConflictError('That took too long to reach the server, so nothing was done.');
     }
     devices.forEach((device) => assertDeviceAcceptsCommand(device, input.action));
 
-    const records = [];
-    for (const device of devices) {
-        const command = await sendCommand(transaction, device, {
+    return devices.map((device) => {
+        const command = sendCommand(transaction, device, {
             action: input.action,
             cause,
             expiresAt,
         });
-        records.push(serializeCommand(command, device));
-    }
-    return records;
+        return serializeCommand(command, device);
+    });
 }

@@ -9,6 +9,6 @@ export function serializeCommand(command, device) {
         requestedBy: command.cause.actorUserId,
         status: command.status,
         errorMessage: command.errorMessage,
-        createdAt: command.createdAt,
+        createdAt: new Date(command.createdAt),
     };
 }

@@ -8,6 +8,10 @@ const EVENT_KIND_BY_STATUS = { failed: 'commandFailed', timeout: 'commandTimedOu
 
 /** Returns the device's command `commandId` for its first report, and undefined for later ones. */
 export function claimAnsweredCommand({ client }, device, commandId) {
+    // The report settles a pending command, which also saves it.
+    if (device.pendingCommand?.id === commandId) {
+        return Object.assign(device.pendingCommand, { isAnswered: true });
+    }
     return queryRow(
         client,
         `UPDATE commands SET is_answered = true
@@ -17,12 +21,9 @@ export function claimAnsweredCommand({ client }, device, commandId) {
 }
 
 /** Moves a `sent` command to its final `status`, and returns it. */
-export async function settleCommand(transaction, { id }, { status, errorMessage }) {
-    const command = await queryRow(
-        transaction.client,
-        'UPDATE commands SET status = $2, error_message = $3 WHERE id = $1 RETURNING *',
-        [id, status, errorMessage],
-    );
+export function settleCommand(transaction, command, { status, errorMessage }) {
+    Object.assign(command, { status, errorMessage: errorMessage ?? null });
+    transaction.changedCommands.add(command);
     const device = getDevice(transaction.devices, command.deviceId);
     updateDevice(transaction, device, { pendingCommand: null });
     emitToSite(transaction, 'command:update', serializeCommand(command, device));

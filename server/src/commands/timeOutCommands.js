@@ -1,18 +1,14 @@
 import { queryRows } from '../database/query.js';
-import { getDevice } from '../devices/siteDevices.js';
 import { changeEachSite } from '../sites/changeEachSite.js';
 import { requestState } from './sendCommand.js';
 import { settleCommand } from './settleCommand.js';
 
-async function timeOutSiteCommands(transaction) {
-    const commands = await queryRows(
-        transaction.client,
-        "SELECT * FROM commands WHERE site_id = $1 AND status = 'sent' AND deadline_at <= $2",
-        [transaction.site.id, transaction.now],
-    );
-    for (const command of commands) {
-        await settleCommand(transaction, command, { status: 'timeout' });
-        requestState(transaction, getDevice(transaction.devices, command.deviceId));
+function timeOutSiteCommands(transaction) {
+    for (const device of transaction.devices) {
+        const command = device.pendingCommand;
+        if (!command || new Date(command.deadlineAt) > transaction.now) continue;
+        settleCommand(transaction, command, { status: 'timeout' });
+        requestState(transaction, device);
     }
 }
 

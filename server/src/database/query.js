@@ -1,10 +1,11 @@
-import { camelCase, mapKeys, memoize, uniqueId } from 'lodash-es';
+import { camelCase, mapKeys, memoize, snakeCase, uniqueId, zipObject } from 'lodash-es';
 import { DomainError } from '../errors.js';
 import { rethrowDriverError } from './errors.js';
 
 // A named statement is parsed once for each connection.
 const getStatementName = memoize(() => uniqueId('statement_'));
 const getFieldName = memoize(camelCase);
+const getColumnName = memoize(snakeCase);
 
 /**
  * Returns rows with camelCase keys.
@@ -12,10 +13,18 @@ const getFieldName = memoize(camelCase);
  * @param text Constant SQL. Every variable goes in `values`.
  */
 export async function queryRows(database, text, values = []) {
-    const { rows } = await database
-        .query({ name: getStatementName(text), text, values })
+    const { fields, rows } = await database
+        .query({ name: getStatementName(text), text, values, rowMode: 'array' })
         .catch(rethrowDriverError);
-    return rows.map((row) => mapKeys(row, (value, columnName) => getFieldName(columnName)));
+    const fieldNames = fields.map(({ name }) => getFieldName(name));
+    return rows.map((row) => zipObject(fieldNames, row));
+}
+
+/** Returns `records` as JSON with snake_case keys, for `jsonb_populate_recordset`. */
+export function serializeRows(records) {
+    return JSON.stringify(
+        records.map((record) => mapKeys(record, (value, fieldName) => getColumnName(fieldName))),
+    );
 }
 
 /** Returns the first row, or undefined. */

@@ -1,16 +1,10 @@
 import { applyCodeAttempt } from '../access-codes/applyCodeAttempt.js';
-import { applyReport } from '../devices/applyReport.js';
+import { applyReport, isRepeatedReportError } from '../devices/applyReport.js';
 import { isLock } from '../devices/deviceTypes.js';
 import { queueHeartbeat } from '../devices/heartbeatBatch.js';
 import { markOffline } from '../devices/markOffline.js';
-import { findSiteIdBySerial } from '../devices/queries.js';
 import { countReport, MAX_REPORTS_PER_MINUTE, startReportLimit } from '../devices/reportLimit.js';
-import { changeSite } from '../sites/changeSite.js';
-
-async function changeSiteOfSerial(context, serial, applyChange) {
-    const siteId = await findSiteIdBySerial(context.pool, serial);
-    if (siteId) await changeSite(context, siteId, applyChange);
-}
+import { changeSiteOfSerial } from '../sites/changeSite.js';
 
 function findDevice({ devices }, serial, channel = null) {
     return devices.find((device) => device.serial === serial && device.channel === channel);
@@ -25,6 +19,8 @@ async function handleReport(context, serial, report) {
         const device = findDevice(transaction, serial, report.channel);
         if (reportCount > MAX_REPORTS_PER_MINUTE) startReportLimit(transaction, serial);
         else if (device) await applyReport(transaction, device, report);
+    }).catch((error) => {
+        if (!isRepeatedReportError(error)) throw error;
     });
 }
 

@@ -1,6 +1,5 @@
 import { raiseSensorAlert } from '../alerts/raiseSensorAlert.js';
 import { claimAnsweredCommand, settleCommand } from '../commands/settleCommand.js';
-import { queryRow } from '../database/query.js';
 import { appendEvent } from '../events/appendEvent.js';
 import { SENSOR_CAUSE } from '../events/causes.js';
 import { fireRules } from '../rules/fireRules.js';
@@ -11,15 +10,8 @@ import { trackRecorderReport } from './trackRecorderReport.js';
 
 const MAX_RULE_TRIGGER_AGE_MS = 30 * SECOND_MS;
 
-async function recordReportId({ client, now }, device, reportId) {
-    const insertedRow = await queryRow(
-        client,
-        `INSERT INTO processed_reports (device_id, report_id, processed_at) VALUES ($1, $2, $3)
-         ON CONFLICT DO NOTHING RETURNING report_id`,
-        [device.id, reportId, now],
-    );
-    return { isDuplicate: insertedRow === undefined };
-}
+/** A repeated `reportId` fails its transaction, so it changes nothing and publishes no command. */
+export const isRepeatedReportError = (error) => error.constraint === 'processed_reports_pkey';
 
 /** Settles the command that `report` answers, and returns it if the device carried it out. */
 async function settleReportedCommand(transaction, device, report) {
@@ -31,7 +23,7 @@ async function settleReportedCommand(transaction, device, report) {
     if (command.status === 'sent') {
         const errorMessage = report.errorMessage || `The device is still ${report.state}.`;
         const outcome = isExecuted ? { status: 'confirmed' } : { status: 'failed', errorMessage };
-        await settleCommand(transaction, command, outcome);
+        settleCommand(transaction, command, outcome);
     }
     return isExecuted ? command : undefined;
 }
@@ -50,8 +42,11 @@ export async function applyReport(transaction, device, report) {
         );
         return;
     }
-    const { isDuplicate } = await recordReportId(transaction, device, report.reportId);
-    if (isDuplicate) return;
+    transaction.processedReports.push({
+        deviceId: device.id,
+        reportId: report.reportId,
+        processedAt: now,
+    });
 
     const command = await settleReportedCommand(transaction, device, report);
     const cause = command?.cause ?? SENSOR_CAUSE;
@@ -81,5 +76,5 @@ export async function applyReport(transaction, device, report) {
         stateCause: cause,
     });
     await raiseSensorAlert(transaction, device);
-    if (canTriggerRules(transaction, { report, cause })) await fireRules(transaction, device);
+    if (canTriggerRules(transaction, { report, cause })) fireRules(transaction, device);
 }

@@ -7,7 +7,7 @@ import { emitMembershipChanged, emitToSite } from '../realtime/messages.js';
 export async function deleteDevice(transaction, device, cause) {
     const { client, site, devices } = transaction;
     if (device.pendingCommand) {
-        await settleCommand(transaction, device.pendingCommand, {
+        settleCommand(transaction, device.pendingCommand, {
             status: 'failed',
             errorMessage: 'The device was deleted.',
         });

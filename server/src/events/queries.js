@@ -1,32 +1,5 @@
 import { queryRow, queryRows } from '../database/query.js';
 
-function insertEvent(client, event) {
-    return queryRow(
-        client,
-        `INSERT INTO events (id, site_id, sequence_number, kind, source, at, device_id, device_name,
-                             device_type, actor_user_id, actor_name, details)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
-        [
-            event.id,
-            event.siteId,
-            event.sequenceNumber,
-            event.kind,
-            event.source,
-            event.at,
-            event.deviceId,
-            event.deviceName,
-            event.deviceType,
-            event.actorUserId,
-            event.actorName,
-            event.details,
-        ],
-    );
-}
-
-export function insertEvents(client, events) {
-    return Promise.all(events.map((event) => insertEvent(client, event)));
-}
-
 /**
  * Only the `limit` sites with the newest events before `position` can contribute to a page, so the
  * cost depends on the numbers of sites and of rows returned, not on the size of the log.

@@ -1,6 +1,5 @@
 import { uniqBy } from 'lodash-es';
 import { sendCommand } from '../commands/sendCommand.js';
-import { queryRows } from '../database/query.js';
 import { getDevice } from '../devices/siteDevices.js';
 import { createRuleCause } from '../events/causes.js';
 
@@ -10,17 +9,14 @@ function getTriggerEvents({ state, stateCause }) {
 }
 
 /** Runs the enabled rules that the new state of `triggerDevice` matches. */
-export async function fireRules(transaction, triggerDevice) {
-    const rules = await queryRows(
-        transaction.client,
-        `UPDATE rules SET last_run_at = $3
-         WHERE trigger_device_id = $1 AND trigger_event = ANY ($2) AND enabled
-         RETURNING *`,
-        [triggerDevice.id, getTriggerEvents(triggerDevice), transaction.now],
-    );
+export function fireRules(transaction, triggerDevice) {
+    const triggerEvents = getTriggerEvents(triggerDevice);
+    const rules = triggerDevice.rules.filter((rule) => triggerEvents.includes(rule.triggerEvent));
+    transaction.firedRuleIds.push(...rules.map(({ id }) => id));
+
     // Rules on `open` and on `authorizedOpen` can share a target, which gets one command.
     for (const rule of uniqBy(rules, 'targetDeviceId')) {
-        await sendCommand(transaction, getDevice(transaction.devices, rule.targetDeviceId), {
+        sendCommand(transaction, getDevice(transaction.devices, rule.targetDeviceId), {
             action: rule.action,
             cause: createRuleCause(triggerDevice),
         });

@@ -37,6 +37,6 @@ export async function runOccurrence(transaction, occurrence) {
     const commandedIds = await findCommandedDeviceIds(transaction, at);
     const recorders = devices.filter(isRecorder).filter(({ id }) => !commandedIds.includes(id));
     for (const recorder of recorders) {
-        await sendCommand(transaction, recorder, { action, cause: SCHEDULE_CAUSE });
+        sendCommand(transaction, recorder, { action, cause: SCHEDULE_CAUSE });
     }
 }

@@ -48,7 +48,7 @@ export async function rearmSite(transaction) {
 
     if (site.rearmAt <= now) {
         for (const recorder of recorders) {
-            await sendCommand(transaction, recorder, { action: 'arm', cause: REARM_CAUSE });
+            sendCommand(transaction, recorder, { action: 'arm', cause: REARM_CAUSE });
         }
         setRearmAt(site, null);
         return [];

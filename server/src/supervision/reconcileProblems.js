@@ -103,9 +103,11 @@ export async function reconcileProblems(transaction) {
     const { site, devices, now } = transaction;
     const isArmed = devices.some((device) => device.state === 'armed');
     const state = { site, devices, now, isArmed };
+    const isRelevant = ({ kind, isMatch }) =>
+        kind in site.findings || devices.some((device) => isMatch(device, state, false));
     const deadlines = [];
     site.problems = [];
-    for (const check of CHECKS) {
+    for (const check of CHECKS.filter(isRelevant)) {
         deadlines.push(...(await reconcileCheck(transaction, check, state)));
     }
     return deadlines;

@@ -14,11 +14,11 @@ function getRetryAt(device) {
     return addMilliseconds(new Date(device.automaticArm.attemptedAt), COMMAND_TIMEOUT_MS);
 }
 
-async function retryRecorder(transaction, recorder) {
+function retryRecorder(transaction, recorder) {
     const { cause, requestedAt, attemptCount } = recorder.automaticArm;
     const retryAt = getRetryAt(recorder);
     if (retryAt && retryAt <= transaction.now) {
-        await sendCommand(transaction, recorder, { action: 'arm', cause });
+        sendCommand(transaction, recorder, { action: 'arm', cause });
         Object.assign(recorder.automaticArm, { requestedAt, attemptCount: attemptCount + 1 });
     }
     if (isUnconfirmed(recorder) && recorder.automaticArm.attemptCount >= MAX_ATTEMPT_COUNT) {
@@ -29,8 +29,8 @@ async function retryRecorder(transaction, recorder) {
 }
 
 /** Repeats each unconfirmed arm of a schedule or a rule. Returns the deadlines that remain. */
-export async function retryArming(transaction) {
+export function retryArming(transaction) {
     const recorders = transaction.devices.filter(isUnconfirmed);
-    for (const recorder of recorders) await retryRecorder(transaction, recorder);
+    for (const recorder of recorders) retryRecorder(transaction, recorder);
     return recorders.map(getRetryAt);
 }

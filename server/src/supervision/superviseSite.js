@@ -24,7 +24,7 @@ export async function superviseSite(transaction) {
     const deadlines = [
         ...endReportLimits(transaction),
         ...(await rearmSite(transaction)),
-        ...(await retryArming(transaction)),
+        ...retryArming(transaction),
         ...(await reconcileProblems(transaction)),
     ];
     transaction.site.nextCheckAt = min(compact(deadlines)) ?? null;

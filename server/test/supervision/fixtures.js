@@ -21,7 +21,7 @@ export function runOccurrence(server, site, action) {
         transaction.site.scheduledCctvState = STATE_BY_ACTION[action];
         transaction.site.scheduledCctvStateAt = transaction.now;
         for (const recorder of transaction.devices.filter(isRecorder)) {
-            await sendCommand(transaction, recorder, { action, cause: SCHEDULE_CAUSE });
+            sendCommand(transaction, recorder, { action, cause: SCHEDULE_CAUSE });
         }
     });
 }
