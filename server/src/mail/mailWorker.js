@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
+import { startPolling } from '../background/startPolling.js';
 import { createMailTasks } from './mailTasks.js';
+import { UNLOCK_INTERVAL_MS, unlockAbandonedMail } from './unlockAbandonedMail.js';
 
 const CONCURRENCY = 3;
 // At shutdown, a delivery that takes longer than this is abandoned and its job is retried.
@@ -20,7 +22,7 @@ export function createWorkerOptions(context) {
         parsedCronItems: [],
         noHandleSignals: true,
         gracefulShutdownAbortTimeout: SHUTDOWN_TIMEOUT_MS,
-        // Only a batched result is saved before shutdown. A lost one locks its job for four hours.
+        // Only a batched result is saved before shutdown. A lost one leaves its job locked.
         preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         logger: new Logger(() => (level, message) => logger[LOG_METHOD_BY_LEVEL[level]](message)),
     };
@@ -39,16 +41,17 @@ export function startMailWorker(context) {
 
     async function runUntilStopped() {
         while (!controller.signal.aborted) {
-            await runWorker().catch((err) => context.logger.warn({ err }, 'Mail worker failed'));
+            await runWorker().catch((error) => context.logger.warn({ err: error }, 'Mail worker failed'));
             await Promise.race([delay(RESTART_DELAY_MS, null, { ref: false }), stopRequest]);
         }
     }
 
     const completion = runUntilStopped();
+    const unlocking = startPolling(context, unlockAbandonedMail, UNLOCK_INTERVAL_MS);
 
-    function stop() {
+    async function stop() {
         controller.abort();
-        return completion;
+        await Promise.all([completion, unlocking.stop()]);
     }
 
     return { stop };

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 import { startMailWorker } from '../../src/mail/mailWorker.js';
+import { LOCK_TIMEOUT_MS, unlockAbandonedMail } from '../../src/mail/unlockAbandonedMail.js';
 import { createSite } from '../support/fixtures.js';
 import { createInvitation } from '../support/invitations.js';
 import {
@@ -33,6 +34,16 @@ async function startWorkerWithInbox() {
     const worker = startMailWorker(createMailContext(server, inbox.url));
     server.cleanupCallbacks.push(worker.stop);
     return inbox;
+}
+
+/** Queues a mail that another worker began to send `ageMs` ago. */
+async function queueLockedMail(ageMs) {
+    await createInvitation(await createSite(server));
+    await server.context.pool.query(
+        `UPDATE graphile_worker._private_jobs
+         SET locked_by = 'other-worker', locked_at = now() - $1 * interval '1 millisecond'`,
+        [ageMs],
+    );
 }
 
 test('the worker delivers a mail that is queued while it runs', async () => {
@@ -94,4 +105,20 @@ test('stopping abandons a delivery that hangs, and keeps its mail', async () => 
     const { rows } = await server.context.pool.query('SELECT last_error FROM graphile_worker.jobs');
     assert.match(rows[0].last_error, /abort/i);
     assert.equal((await deliverMail(server)).length, 1);
+});
+
+test('the worker delivers a mail that a crashed instance was sending', async () => {
+    await queueLockedMail(LOCK_TIMEOUT_MS);
+
+    const inbox = await startWorkerWithInbox();
+
+    assert.match((await waitUntil(() => inbox.getMessages()[0])).subject, /invited you/);
+});
+
+test('a mail that another instance is sending is not sent again', async () => {
+    await queueLockedMail(0);
+
+    await unlockAbandonedMail(server.context);
+
+    assert.deepEqual(await deliverMail(server), []);
 });
