@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { times } from 'lodash-es';
 import { handleDeviceMessage } from '../../src/device-link/handleDeviceMessage.js';
 import {
     countReport,
     MAX_REPORTS_PER_MINUTE,
     REPORT_LIMIT_DURATION_MS,
 } from '../../src/devices/reportLimit.js';
-import { addMilliseconds, HOUR_MS, SECOND_MS } from '../../src/time.js';
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { createSite, readDevice } from '../support/fixtures.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
 import { countStateRequests, pairGate, readAlertTypes, readProblemMessages } from './fixtures.js';
@@ -78,4 +79,42 @@ test('the retries of one report count once', () => {
     countReport(server.context, 'PL-RETRIED', report);
 
     assert.equal(countReport(server.context, 'PL-RETRIED', report), 1);
+});
+
+/** Counts reports of a new serial, dated `offsetsMs` from now, and returns the highest count. */
+function getHighestCount(offsetsMs) {
+    const serial = randomUUID();
+    const counts = offsetsMs.map((offsetMs) => {
+        const reportedAt = addMilliseconds(START_TIME, offsetMs).toISOString();
+        return countReport(server.context, serial, { reportedAt });
+    });
+    return Math.max(...counts);
+}
+
+for (const [description, getOffsetMs] of Object.entries({
+    'alternate between now and an hour ago': (index) => (index % 2) * -HOUR_MS,
+    'run backwards': (index) => index * -MINUTE_MS,
+    'run into the future': (index) => index * MINUTE_MS,
+    'run forwards from years ago': (index) => index * MINUTE_MS - 3650 * DAY_MS,
+})) {
+    test(`reports whose times ${description} are limited`, () => {
+        const reportCount = MAX_REPORTS_PER_MINUTE + 1;
+
+        assert.equal(getHighestCount(times(reportCount, getOffsetMs)), reportCount);
+    });
+}
+
+test('the backlog of a day, at a report a second, is not limited', () => {
+    const offsetsMs = times(DAY_MS / SECOND_MS, (index) => index * SECOND_MS - DAY_MS);
+
+    assert.equal(getHighestCount(offsetsMs), 60);
+});
+
+test('a device whose clock has stopped is counted afresh each minute', () => {
+    const createReport = () => ({ reportedAt: START_TIME.toISOString() });
+    countReport(server.context, 'PL-STOPPED', createReport());
+
+    server.setTime(addMilliseconds(START_TIME, MINUTE_MS));
+
+    assert.equal(countReport(server.context, 'PL-STOPPED', createReport()), 1);
 });
