@@ -26,6 +26,13 @@ export const FORCED_LOCK_CHECK = {
 /** @type {import('./checks.js').Check[]} */
 export const DEVICE_CHECKS = [
     {
+        // `raiseSensorAlert` alerts on the reading itself.
+        kind: 'flood',
+        isMatch: (device) => device.isImportant && device.state === 'wet',
+        describe: (devices) => `${formatSubject(devices, 'is', 'are')} wet`,
+        advice: 'Water was detected. Have someone check the site.',
+    },
+    {
         kind: 'offline',
         isMatch: (device) => device.offlineSince !== null,
         describe: describeOutage,

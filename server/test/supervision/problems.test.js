@@ -31,6 +31,7 @@ const RECORDER_FAULTS = [
 
 function getFaults(index) {
     if (index < RECORDER_FAULTS.length) return RECORDER_FAULTS[index];
+    if (index === RECORDER_FAULTS.length) return { state: 'wet', isImportant: true };
     return {
         state: 'open',
         faultType: index % 2 === 0 ? 'forced' : 'jammed',
@@ -113,7 +114,7 @@ test('site:cctv fits a notification with 200 troubled devices with long names', 
 
     await server.advanceTime(15 * MINUTE_MS);
 
-    const state = await phone.waitForPayload('site:cctv', ({ problems }) => problems.length === 11);
+    const state = await phone.waitForPayload('site:cctv', ({ problems }) => problems.length === 12);
     assert.ok(Buffer.byteLength(JSON.stringify(state)) < 6000);
 });
 
