@@ -1,5 +1,5 @@
 import { queueMails } from '../mail/mailQueue.js';
-import { emitToUser } from '../realtime/messages.js';
+import { emitPush, emitToUser } from '../realtime/messages.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
 import { getRecipientLevels } from './alertTypes.js';
 import { createAlertMail } from './createAlertMail.js';
@@ -41,5 +41,5 @@ export async function raiseAlert(transaction, { type, message, device, recipient
     ]);
     const payload = serializeAlert(alert, site.name);
     recipients.forEach(({ id }) => emitToUser(transaction, id, { name: 'alert:new', payload }));
-    subscribers.forEach(({ id }) => emitToUser(transaction, id, { name: 'alert:push', payload }));
+    subscribers.forEach(({ id }) => emitPush(transaction, id, payload));
 }

@@ -4,6 +4,7 @@ export const NOTIFICATION_CHANNEL = 'palisade_realtime';
 
 export const getSiteRoom = (siteId) => `site:${siteId}`;
 export const getUserRoom = (userId) => `user:${userId}`;
+export const getPushRoom = (userId) => `push:${userId}`;
 export const getSessionRoom = (sessionId) => `session:${sessionId}`;
 
 /**
@@ -24,6 +25,11 @@ export function emitToSite(transaction, name, payload) {
 
 export function emitToUser(transaction, userId, { name, payload }) {
     transaction.messages.push({ room: getUserRoom(userId), name, payload });
+}
+
+/** Queues `alert:push` for the user's push gateways, whose handshake has `isAlertsOnly`. */
+export function emitPush(transaction, userId, payload) {
+    transaction.messages.push({ room: getPushRoom(userId), name: 'alert:push', payload });
 }
 
 /** Joins the user's sockets to the site's room, and makes the app reload its permissions. */

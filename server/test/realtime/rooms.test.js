@@ -1,28 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { map, uniq } from 'lodash-es';
-import { io } from 'socket.io-client';
 import { emitMembershipRemoved } from '../../src/realtime/messages.js';
 import { changeSite } from '../../src/sites/changeSite.js';
 import { appendEvents } from '../support/appendEvents.js';
-import { connectSocket } from '../support/connectSocket.js';
+import { connectPushGateway, connectSocket, openSocket } from '../support/connectSocket.js';
 import { startDatabaseOutage } from '../support/databaseFaults.js';
 import { addMember, createSite, pairDevice } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = useTestServer();
-
-function openSocket(token) {
-    const socket = io(server.url, {
-        auth: { token },
-        transports: ['websocket'],
-        reconnectionDelay: 50,
-        forceNew: true,
-    });
-    server.cleanupCallbacks.push(() => socket.close());
-    return socket;
-}
 
 /** Messages arrive in commit order, so a new event of `site` follows all earlier messages. */
 async function flushMessages(phone, site) {
@@ -32,7 +20,7 @@ async function flushMessages(phone, site) {
 
 for (const token of [undefined, 'unknown', { hash: 1 }]) {
     test(`a handshake with the token ${JSON.stringify(token)} is refused`, async () => {
-        const socket = openSocket(token);
+        const socket = openSocket(server, { token });
 
         const error = await new Promise((resolve) => socket.once('connect_error', resolve));
 
@@ -102,6 +90,18 @@ test('an open socket gets nothing from a site after its membership is removed', 
     assert.deepEqual(uniq(map(phone.getPayloads('event:new'), 'siteId')), [site.id]);
 });
 
+test('a push gateway gets alerts and nothing else, from a new site too', async () => {
+    const { admin } = await createSite(server);
+    const gateway = await connectPushGateway(server, admin);
+
+    const site = await createSite(server, { admin });
+    await pairDevice(server, site, { type: 'floodSensor', state: 'wet' });
+    await admin.delete('/auth/session');
+
+    await gateway.waitForPayload('session:ended');
+    assert.deepEqual(map(gateway.messages, 'name'), ['replay:end', 'alert:push', 'session:ended']);
+});
+
 test('members are told that their site was deleted', async () => {
     const site = await createSite(server);
     const phone = await connectSocket(server, await addMember(server, site, { level: 'user' }));
@@ -126,7 +126,7 @@ test('a socket is closed when the listener drops, and replays when it returns', 
 test('a client whose handshake meets a database outage keeps reconnecting', async () => {
     const { admin } = await createSite(server);
     const outage = await startDatabaseOutage(server);
-    const socket = openSocket(admin.token);
+    const socket = openSocket(server, { token: admin.token });
     await waitUntil(() => server.logLines.some((line) => line.includes('Socket handshake failed')));
 
     await outage.end();

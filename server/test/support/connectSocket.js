@@ -1,15 +1,20 @@
 import { io } from 'socket.io-client';
 import { waitUntil } from './waitUntil.js';
 
-/** Connects as `user`, and resolves after the replay. The socket closes when the test ends. */
-export async function connectSocket(server, user, lastEventIds) {
+/** Starts to connect with the handshake `auth`. The socket closes when the test ends. */
+export function openSocket(server, auth) {
     const socket = io(server.url, {
-        auth: { token: user.token, lastEventIds },
+        auth,
         transports: ['websocket'],
         reconnectionDelay: 50,
         forceNew: true,
     });
     server.cleanupCallbacks.push(() => socket.close());
+    return socket;
+}
+
+/** Records the messages of `socket`, and resolves after its replay. */
+async function recordMessages(socket) {
     const messages = [];
     socket.onAny((name, payload) => messages.push({ name, payload }));
 
@@ -20,4 +25,12 @@ export async function connectSocket(server, user, lastEventIds) {
 
     await waitForPayload('replay:end');
     return { socket, messages, getPayloads, waitForPayload };
+}
+
+export function connectSocket(server, { token }, lastEventIds) {
+    return recordMessages(openSocket(server, { token, lastEventIds }));
+}
+
+export function connectPushGateway(server, { token }) {
+    return recordMessages(openSocket(server, { token, isAlertsOnly: true }));
 }
