@@ -12,10 +12,11 @@ const HEARTBEAT_BATCH_INTERVAL_MS = 1000;
 
 /** Starts the work that exactly one instance does. */
 export function startLeaderWork(context) {
+    const consumer = startDeviceConsumer(context);
     const workers = [
-        startDeviceConsumer(context),
+        consumer,
         startPolling(context, saveHeartbeats, HEARTBEAT_BATCH_INTERVAL_MS),
-        startPolling(context, createSilenceDetector(), SILENCE_CHECK_INTERVAL_MS),
+        startPolling(context, createSilenceDetector(consumer), SILENCE_CHECK_INTERVAL_MS),
         ...DUE_TASKS.map((runTask) => startPolling(context, runTask, POLL_INTERVAL_MS)),
     ];
     return { stop: () => Promise.all(workers.map((worker) => worker.stop())) };

@@ -25,6 +25,7 @@ export function startDeviceConsumer(context) {
     const { settings, logger } = context;
     const admitMessage = createMessageLimiter(logger);
     let isStopped = false;
+    let isSubscribed = false;
     let lastCompletion = Promise.resolve();
     const client = connectToBroker(settings.mqttUrl, logger, {
         clientId: CLIENT_ID,
@@ -67,12 +68,17 @@ export function startDeviceConsumer(context) {
     client.on('connect', () => {
         const topics = MESSAGE_TYPES.map((messageType) => getDeviceTopic('+', messageType));
         client.subscribe(topics, { qos: 1 }, (error) => {
+            isSubscribed = !error;
             if (error) logger.error({ err: error }, 'Subscription to device topics failed');
             else logger.info('Subscribed to device topics');
         });
     });
+    client.on('close', () => {
+        isSubscribed = false;
+    });
 
     return {
+        isSubscribed: () => isSubscribed,
         async stop() {
             isStopped = true;
             await client.endAsync(true);

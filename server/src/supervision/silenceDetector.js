@@ -56,14 +56,15 @@ async function markSilentDevices(context, cutoff) {
 
 /**
  * Returns the leader's task for every `SILENCE_CHECK_INTERVAL_MS`. Silence is measured in the
- * intervals between two runs with a broker link, so downtime neither counts nor resets it.
+ * intervals between two runs at which `consumer` was subscribed, so downtime neither counts nor
+ * resets it.
  */
-export function createSilenceDetector() {
+export function createSilenceDetector(consumer) {
     let previousRunAt = null;
 
     return async function detectSilentDevices(context) {
         const startedAt = previousRunAt;
-        const isListening = context.devicePublisher.isConnected();
+        const isListening = consumer.isSubscribed();
         previousRunAt = isListening ? context.getNow() : null;
         if (!isListening || !startedAt) return;
 

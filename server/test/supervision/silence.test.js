@@ -16,7 +16,7 @@ beforeEach(() => server.context.pool.query('DELETE FROM listening_intervals'));
 
 /** Starts a leader, and runs it for `durationMs`. */
 async function runLeader(durationMs) {
-    const detectSilentDevices = createSilenceDetector();
+    const detectSilentDevices = createSilenceDetector(server.consumer);
     await detectSilentDevices(server.context);
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SILENCE_CHECK_INTERVAL_MS) {
         server.setTime(addMilliseconds(server.getNow(), SILENCE_CHECK_INTERVAL_MS));
@@ -66,16 +66,12 @@ test('the downtime of the server marks nobody offline', async () => {
     assert.equal(await readIsOffline(site, recorder), false);
 });
 
-test('time without a broker link marks nobody offline', async (testContext) => {
+test('time in which the consumer is disconnected marks nobody offline', async () => {
     const { site, recorder } = await createSiteWithRecorder(server, 'armed');
-    const isConnected = testContext.mock.method(
-        server.context.devicePublisher,
-        'isConnected',
-        () => false,
-    );
+    await server.consumer.stop();
     await runLeader(10 * MINUTE_MS);
 
-    isConnected.mock.restore();
+    await server.restartConsumer();
     await runLeader(MINUTE_MS);
 
     assert.equal(await readIsOffline(site, recorder), false);

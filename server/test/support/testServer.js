@@ -35,7 +35,6 @@ const BASE_SETTINGS = {
 export function useTestServer(createDependencies = () => ({})) {
     const databaseName = `palisade_test_${randomBytes(6).toString('hex')}`;
     let now = START_TIME;
-    let consumer;
 
     const server = {
         logLines: [],
@@ -55,12 +54,9 @@ export function useTestServer(createDependencies = () => ({})) {
         },
         /** Replaces the MQTT consumer, as a restart does. */
         async restartConsumer() {
-            await consumer?.stop();
-            const subscription = new Promise((resolve) =>
-                server.broker.aedes.once('subscribe', resolve),
-            );
-            consumer = startDeviceConsumer(server.context);
-            await subscription;
+            await server.consumer?.stop();
+            server.consumer = startDeviceConsumer(server.context);
+            await waitUntil(server.consumer.isSubscribed);
         },
     };
 
@@ -102,7 +98,7 @@ export function useTestServer(createDependencies = () => ({})) {
     });
 
     after(async () => {
-        await consumer.stop();
+        await server.consumer.stop();
         await server.deviceNetwork.stop();
         await server.app.close();
         await server.context.devicePublisher.stop();
