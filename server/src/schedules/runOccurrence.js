@@ -1,6 +1,7 @@
 import { sendCommand } from '../commands/sendCommand.js';
 import { queryRows } from '../database/query.js';
 import { isRecorder, STATE_BY_ACTION } from '../devices/deviceTypes.js';
+import { updateDevice } from '../devices/siteDevices.js';
 import { SCHEDULE_CAUSE } from '../events/causes.js';
 import { MINUTE_MS } from '../time.js';
 
@@ -26,13 +27,22 @@ function isStaleDisarm({ now, devices }, { at, action }) {
     return action === 'disarm' && (now - at > MAX_DISARM_DELAY_MS || hasRecorderChanged);
 }
 
+/** An arm from before a disarm that was missed must not be retried among the people on site. */
+function endEarlierArmAttempts(transaction, at) {
+    for (const device of transaction.devices) {
+        if (device.automaticArm && new Date(device.automaticArm.requestedAt) < at) {
+            updateDevice(transaction, device, { automaticArm: null });
+        }
+    }
+}
+
 /** Records the scheduled state, and commands the recorders unless `occurrence` is out of date. */
 export async function runOccurrence(transaction, occurrence) {
     const { site, devices } = transaction;
     const { at, action } = occurrence;
     site.scheduledCctvState = STATE_BY_ACTION[action];
     site.scheduledCctvStateAt = at;
-    if (isStaleDisarm(transaction, occurrence)) return;
+    if (isStaleDisarm(transaction, occurrence)) return endEarlierArmAttempts(transaction, at);
 
     const commandedIds = await findCommandedDeviceIds(transaction, at);
     const recorders = devices.filter(isRecorder).filter(({ id }) => !commandedIds.includes(id));

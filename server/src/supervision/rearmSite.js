@@ -6,7 +6,7 @@ import { appendEvent } from '../events/appendEvent.js';
 import { createCause } from '../events/causes.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
 import { formatSiteTime } from './problemText.js';
-import { getEffectiveRearmAt, isDisarmedInArmedHours } from './recorderStates.js';
+import { getEffectiveRearmAt, isDisarmedInArmedHours, isScheduleOverdue } from './recorderStates.js';
 import { rearmDelayMinutesSchema } from './schemas.js';
 
 const WARNING_PERIOD_MS = 5 * MINUTE_MS;
@@ -42,9 +42,7 @@ export async function rearmSite(transaction) {
     }
     site.rearmAt ??= addMilliseconds(now, site.rearmDelayMinutes * MINUTE_MS);
 
-    // After downtime, the schedule runner first decides whether these are still armed hours.
-    const isScheduleOverdue = site.nextEvent && new Date(site.nextEvent.at) <= now;
-    if (isScheduleOverdue || !getEffectiveRearmAt(site)) return [];
+    if (isScheduleOverdue(transaction) || !getEffectiveRearmAt(site)) return [];
 
     if (site.rearmAt <= now) {
         for (const recorder of recorders) {

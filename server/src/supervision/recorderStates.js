@@ -12,6 +12,11 @@ export function isDisarmedInArmedHours({ disarm }, site) {
     );
 }
 
+/** After downtime, the schedule runner decides whether these are armed hours before anything arms. */
+export function isScheduleOverdue({ site, now }) {
+    return site.nextEvent !== null && new Date(site.nextEvent.at) <= now;
+}
+
 /** Returns `site.rearmAt`, or null when the next scheduled event comes first and replaces it. */
 export function getEffectiveRearmAt({ rearmAt, nextEvent }) {
     return nextEvent && new Date(nextEvent.at) <= rearmAt ? null : rearmAt;

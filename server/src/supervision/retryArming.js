@@ -1,6 +1,7 @@
 import { COMMAND_TIMEOUT_MS, sendCommand } from '../commands/sendCommand.js';
 import { updateDevice } from '../devices/siteDevices.js';
 import { addMilliseconds } from '../time.js';
+import { isScheduleOverdue } from './recorderStates.js';
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -30,6 +31,7 @@ function retryRecorder(transaction, recorder) {
 
 /** Repeats each unconfirmed arm of a schedule or a rule. Returns the deadlines that remain. */
 export function retryArming(transaction) {
+    if (isScheduleOverdue(transaction)) return [];
     const recorders = transaction.devices.filter(isUnconfirmed);
     for (const recorder of recorders) retryRecorder(transaction, recorder);
     return recorders.map(getRetryAt);

@@ -101,3 +101,19 @@ test('a restart after a skipped disarm sends no command and shows no problem', a
     const { scheduledCctvState, problems } = await readSite(site);
     assert.deepEqual([actions, scheduledCctvState, problems], [[], 'armed', []]);
 });
+
+test('an unconfirmed arm is not retried after downtime that outlasted the armed hours', async () => {
+    const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
+    server.setTime('2027-01-11T18:00Z');
+    await server.runDueTasks();
+
+    assert.deepEqual(await runAt(site, '2027-01-12T09:00Z'), []);
+});
+
+test('an unconfirmed arm is retried after downtime within the armed hours', async () => {
+    const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
+    server.setTime('2027-01-11T18:00Z');
+    await server.runDueTasks();
+
+    assert.deepEqual(await runAt(site, '2027-01-11T23:00Z'), ['arm']);
+});
