@@ -1,9 +1,13 @@
 import { updateDevice } from './siteDevices.js';
 
-/** For a rule's disarm, the visitor is the member who operated the rule's trigger device. */
-function findVisitorUserId(devices, cause) {
-    const triggerDevice = devices.find(({ name }) => name === cause.details.triggerDeviceName);
-    return cause.actorUserId ?? triggerDevice?.stateCause?.actorUserId ?? null;
+function trackDisarm(transaction, recorder, cause) {
+    const previousUserId = recorder.disarm?.visitorUserId ?? null;
+    // A code or a sensor names no member, so the previous visitor is still the one to warn.
+    const visitorUserId = cause.actorUserId ?? cause.triggerUserId ?? previousUserId;
+    // A new visitor has not had the warning of a running re-arm timer.
+    if (visitorUserId !== previousUserId) transaction.site.isRearmWarningSent = false;
+    // The server's time, because it is compared with the schedule.
+    updateDevice(transaction, recorder, { disarm: { at: transaction.now, cause, visitorUserId } });
 }
 
 /** Updates what supervision knows about `recorder`. Call it before the new `state` is assigned. */
@@ -11,9 +15,6 @@ export function trackRecorderReport(transaction, recorder, { state, cause, isCom
     if (state === 'armed') {
         updateDevice(transaction, recorder, { automaticArm: null, disarm: null });
     } else if (isCommanded || recorder.state === 'armed') {
-        const visitorUserId = findVisitorUserId(transaction.devices, cause);
-        // The server's time, because it is compared with the schedule.
-        const disarm = { at: transaction.now, cause, visitorUserId };
-        updateDevice(transaction, recorder, { disarm });
+        trackDisarm(transaction, recorder, cause);
     }
 }

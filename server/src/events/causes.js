@@ -11,9 +11,10 @@ export function createManualCause(user) {
     return { ...createCause('manual'), actorUserId: user.id, actorName: user.displayName };
 }
 
-export function createRuleCause(triggerDevice) {
-    return createCause('rule', {
-        triggerDeviceName: triggerDevice.name,
-        triggerState: triggerDevice.state,
-    });
+/** `triggerUserId` is the member who operated the trigger device. Events do not copy it. */
+export function createRuleCause({ name, state, stateCause }) {
+    return {
+        ...createCause('rule', { triggerDeviceName: name, triggerState: state }),
+        triggerUserId: stateCause?.actorUserId,
+    };
 }

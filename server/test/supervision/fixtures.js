@@ -34,6 +34,12 @@ export async function createScheduledSite(server) {
     return { site, recorder };
 }
 
+export async function createRearmingSite(server, rearmDelayMinutes = 30) {
+    const fixture = await createScheduledSite(server);
+    await fixture.site.admin.patch(fixture.site.path, { rearmDelayMinutes });
+    return fixture;
+}
+
 export async function runCctvCommand(server, { site, recorder }, action) {
     await site.admin.post(`${site.path}/cctv-commands`, { action });
     await server.deviceNetwork.confirmLastCommand(recorder);
