@@ -16,7 +16,7 @@ export default fastifyPlugin(async function allowBrowserPreview(app) {
         methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     });
 
-    // Chromium opens spare connections for a frame, and `close` waits for one that sent no request.
+    // Chromium opens spare connections for a frame, which would delay `close` for its grace period.
     app.addHook('preClose', async () => app.server.closeAllConnections());
 
     app.addHook('onSend', async (request, reply, payload) => {

@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { buildValidator } from './buildValidator.js';
 import authentication from './plugins/authentication.js';
+import closeConnections from './plugins/closeConnections.js';
 import errors, { sendError } from './plugins/errors.js';
 import openApi from './plugins/openApi.js';
 import rateLimit from './plugins/rateLimit.js';
@@ -16,7 +17,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 
 /**
  * @param context Every outside dependency:
- * `{ settings, logger, getNow, pool, devicePublisher, identityProvider }`.
+ * `{ settings, logger, getNow, pool, devicePublisher, identityProvider, createCameraInput }`.
  * @param extraPlugins Fastify plugins whose hooks run before authentication.
  */
 export async function buildApp(context, extraPlugins = []) {
@@ -37,6 +38,7 @@ export async function buildApp(context, extraPlugins = []) {
     await app.register(rateLimit);
     await app.register(siteAccess);
     await app.register(realtime);
+    await app.register(closeConnections);
     await app.register(autoload, {
         dir: fileURLToPath(new URL('.', import.meta.url)),
         matchFilter: /[rR]outes\.js$/,

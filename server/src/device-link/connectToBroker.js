@@ -1,6 +1,9 @@
 import mqtt from 'mqtt';
 
-const KEEPALIVE_SECONDS = 5;
+// MQTT.js drops the connection when a ping is unanswered for half of this, and reads the answer
+// only after the message in progress, which can wait 6 s for a query. A dead link is noticed within
+// one and a half times this, before a command times out.
+const KEEPALIVE_SECONDS = 15;
 
 /** Returns a client that reconnects by itself and never queues a QoS 0 message. */
 export function connectToBroker(mqttUrl, logger, options) {

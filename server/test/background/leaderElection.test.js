@@ -63,10 +63,9 @@ test('an instance that hangs inside a transaction loses its site lock', async ()
     await client.query('BEGIN');
     await lockSite(client, site.id);
 
-    let response;
-    site.admin.patch(site.path, { name: 'Yard B' }).then((result) => (response = result));
+    await waitUntil(async () => (await site.admin.patch(site.path, { name: 'Yard B' })).body.id);
 
-    assert.equal((await waitUntil(() => response, { timeoutMs: 30_000 })).status, 200);
+    await assert.rejects(client.query('COMMIT'));
 });
 
 test('polling continues after a task fails', async () => {

@@ -80,6 +80,6 @@ test('the health check fails while the broker is down', async () => {
 
     assert.deepEqual(await createClient(server).get('/health'), {
         status: 503,
-        body: { isDatabaseConnected: true, isBrokerConnected: false },
+        body: { isDatabaseConnected: true, isBrokerConnected: false, hasFailingMail: false },
     });
 });

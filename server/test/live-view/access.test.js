@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createDevCameraInput, TEST_PICTURE_URL } from '../../dev/camera/createDevCameraInput.js';
+import { CHECK_INTERVAL_MS } from '../../src/live-view/createAccessMonitor.js';
 import { TOKEN_LIFETIME_MS } from '../../src/live-view/tokens.js';
 import { addMilliseconds } from '../../src/time.js';
 import { addMember, createSite, createUser, getCreatedRecord } from '../support/fixtures.js';
@@ -91,7 +92,7 @@ test('check 11: a refused address is saved, and its stream says why it is unreac
     );
 });
 
-// `waitUntil` gives up before the first periodic check, so these pass only through the message.
+// The wait ends before the first periodic check, so these pass only through the message.
 for (const [title, endAccess] of Object.entries({
     'signing out': (site, member) => member.delete('/auth/session'),
     'removing the member': (site, member) =>
@@ -107,7 +108,7 @@ for (const [title, endAccess] of Object.entries({
         await endAccess(site, member);
 
         assert.equal(stream.status, 200);
-        await waitUntil(stream.hasEnded);
+        await waitUntil(stream.hasEnded, { timeoutMs: CHECK_INTERVAL_MS * 0.75 });
     });
 }
 
