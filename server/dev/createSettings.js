@@ -16,6 +16,7 @@ export function createSettings({ host, port = 0, databaseUrl, broker, provider, 
         adminEmails: ADMIN_EMAILS,
         secretKey: SECRET_KEY,
         rtspAllowedNetworks: [],
+        trustedProxies: [],
         host,
         port,
     };

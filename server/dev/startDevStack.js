@@ -1,6 +1,5 @@
 import { createIdentityProvider } from '../src/auth/createIdentityProvider.js';
-import { createSession } from '../src/auth/sessions.js';
-import { saveUser, serializeUser } from '../src/auth/users.js';
+import { signInUser } from '../src/auth/signInUser.js';
 import { createLogger } from '../src/createLogger.js';
 import { startServer } from '../src/startServer.js';
 import { startBroker } from './broker.js';
@@ -17,13 +16,8 @@ import { startSimulator } from './simulator/startSimulator.js';
 import { startSimulatorServer } from './simulator/startSimulatorServer.js';
 import { getClaims } from './testLogins.js';
 
-async function signIn(context, loginKeyOrEmail) {
-    const claims = { iss: context.settings.oidcIssuer, ...getClaims(loginKeyOrEmail) };
-    const user = await saveUser(context, claims);
-    return {
-        token: await createSession(context, user.id),
-        user: await serializeUser(context, user),
-    };
+function signIn(context, loginKeyOrEmail) {
+    return signInUser(context, { iss: context.settings.oidcIssuer, ...getClaims(loginKeyOrEmail) });
 }
 
 /** Adds each service to `services` as soon as it runs, so that a failed start can stop it. */

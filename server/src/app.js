@@ -6,6 +6,7 @@ import { buildValidator } from './buildValidator.js';
 import authentication from './plugins/authentication.js';
 import closeConnections from './plugins/closeConnections.js';
 import errors, { sendError } from './plugins/errors.js';
+import jsonParser from './plugins/jsonParser.js';
 import openApi from './plugins/openApi.js';
 import rateLimit from './plugins/rateLimit.js';
 import realtime from './plugins/realtime.js';
@@ -33,6 +34,7 @@ export async function buildApp(context, extraPlugins = []) {
     await app.register(helmet);
     for (const plugin of extraPlugins) await app.register(plugin);
     await app.register(errors);
+    await app.register(jsonParser);
     await app.register(openApi);
     await app.register(authentication);
     await app.register(rateLimit);

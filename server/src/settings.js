@@ -64,7 +64,7 @@ export function readSettings(environment) {
         oidcClientSecret: values.OIDC_CLIENT_SECRET,
         smtpUrl: values.SMTP_URL,
         mailFrom: values.MAIL_FROM,
-        publicUrl: values.PUBLIC_URL,
+        publicUrl: values.PUBLIC_URL.replace(/\/$/, ''),
         adminEmails: splitList(values.ADMIN_EMAILS),
         secretKey: Buffer.from(values.SECRET_KEY, 'hex'),
         rtspAllowedNetworks: splitList(values.RTSP_ALLOWED_NETWORKS),

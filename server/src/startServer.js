@@ -6,7 +6,6 @@ import { startPolling } from './background/startPolling.js';
 import { assertMigrated } from './database/assertMigrated.js';
 import { createPool } from './database/createPool.js';
 import { startDevicePublisher } from './device-link/devicePublisher.js';
-import { dropExpiredCommands } from './device-link/dropExpiredCommands.js';
 import { startMailWorker } from './mail/mailWorker.js';
 import { HOUR_MS } from './time.js';
 
@@ -15,10 +14,7 @@ export async function startServer(dependencies, extraPlugins) {
     const { settings, logger } = dependencies;
     const pool = createPool(settings.databaseUrl, logger);
     await assertMigrated(pool);
-    const devicePublisher = dropExpiredCommands(
-        startDevicePublisher(settings.mqttUrl, logger),
-        dependencies,
-    );
+    const devicePublisher = startDevicePublisher(dependencies);
     const context = { ...dependencies, pool, devicePublisher };
 
     const app = await buildApp(context, extraPlugins);

@@ -1,4 +1,3 @@
-import { readdir } from 'node:fs/promises';
 import { keyBy } from 'lodash-es';
 import { saveUser } from '../../src/auth/users.js';
 import { createPool } from '../../src/database/createPool.js';
@@ -6,8 +5,18 @@ import { queryRow } from '../../src/database/query.js';
 import { getClaims, TEST_LOGINS } from '../testLogins.js';
 import { SAMPLE_SITES } from './sampleSites.js';
 import { seedSite } from './seedSite.js';
+import { seedAccessCodes } from './steps/seedAccessCodes.js';
+import { seedAlerts } from './steps/seedAlerts.js';
+import { seedCamera } from './steps/seedCamera.js';
+import { seedHistory } from './steps/seedHistory.js';
+import { seedInvitation } from './steps/seedInvitation.js';
+import { seedProblem } from './steps/seedProblem.js';
+import { seedRules } from './steps/seedRules.js';
+import { seedSchedules } from './steps/seedSchedules.js';
 
-const STEPS_URL = new URL('./steps/', import.meta.url);
+// Each takes `context`, `users` by login key, and `sites` by name. A site is `{ id, name, devices }`,
+// with `devices` by name.
+const STEPS = [seedHistory, seedSchedules, seedRules, seedCamera, seedAccessCodes, seedInvitation, seedAlerts, seedProblem];
 
 // Seeding ends before any device connects, so there is no recipient for a command.
 const DISCARDING_PUBLISHER = { publishCommand() {}, isConnected: () => true };
@@ -28,17 +37,10 @@ async function insertSampleData(context) {
         siteList.push(await seedSite(context, users, sampleSite));
     const sites = keyBy(siteList, 'name');
 
-    for (const fileName of (await readdir(STEPS_URL)).sort()) {
-        const { default: runStep } = await import(new URL(fileName, STEPS_URL));
-        await runStep({ context, users, sites });
-    }
+    for (const runStep of STEPS) await runStep({ context, users, sites });
 }
 
-/**
- * Fills an empty database before the server starts, so that no due task sees partial data.
- * The default export of each file in `steps/` runs last, in name order, with `context`, `users` by
- * login key, and `sites` by name. A site is `{ id, name, devices }`, with `devices` by name.
- */
+/** Fills an empty database before the server starts, so that no due task sees partial data. */
 export async function seedDatabase(dependencies) {
     const { settings, logger } = dependencies;
     const pool = createPool(settings.databaseUrl, logger);

@@ -6,7 +6,7 @@ import { createInvalidError, createNotFoundError } from '../../src/errors.js';
 import { MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { SimulatedDevice } from './SimulatedDevice.js';
 
-export const MODES = ['normal', 'silent', 'failing'];
+const MODES = ['normal', 'silent', 'failing'];
 
 const DEFAULT_OPTIONS = {
     actionDelayMs: 700,

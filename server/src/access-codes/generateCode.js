@@ -8,7 +8,7 @@ import { drawCode, hashCode } from './codeSecrets.js';
 import { getCodeStatus } from './codeStatus.js';
 
 const MAX_VALIDITY_DAYS = 90;
-export const MAX_ACTIVE_CODE_COUNT = 50;
+const MAX_ACTIVE_CODE_COUNT = 50;
 
 function assertValidPeriod({ validFrom, validTo }, now) {
     // Negated, so that an instant that `Date` cannot parse fails too.

@@ -1,5 +1,5 @@
 import { queryRows } from '../database/query.js';
-import { changeEachSite } from '../sites/changeEachSite.js';
+import { changeSelectedSites } from '../sites/changeEachSite.js';
 import { requestState } from './sendCommand.js';
 import { settleCommand } from './settleCommand.js';
 
@@ -12,15 +12,7 @@ function timeOutSiteCommands(transaction) {
     }
 }
 
-export async function timeOutCommands(context) {
-    const rows = await queryRows(
-        context.pool,
-        "SELECT DISTINCT site_id FROM commands WHERE status = 'sent' AND deadline_at <= $1",
-        [context.getNow()],
-    );
-    await changeEachSite(
-        context,
-        rows.map((row) => row.siteId),
-        timeOutSiteCommands,
-    );
+export function timeOutCommands(context) {
+    const text = "SELECT DISTINCT site_id FROM commands WHERE status = 'sent' AND deadline_at <= $1";
+    return changeSelectedSites(context, { text, values: [context.getNow()] }, timeOutSiteCommands);
 }

@@ -4,7 +4,6 @@ import { findSiteInvitations } from './queries.js';
 import { invitationParamsSchema, invitationSchema, newInvitationSchema } from './schemas.js';
 import { createInvitation, resendInvitation } from './sendInvitation.js';
 
-const config = { permission: 'canManageMembers' };
 const invitationReference = { $ref: 'Invitation#' };
 
 export default async function registerInvitationRoutes(app) {
@@ -12,7 +11,7 @@ export default async function registerInvitationRoutes(app) {
     app.addSchema(invitationSchema);
 
     app.get('/sites/:siteId/invitations', {
-        config,
+        config: { permission: 'canManageMembers' },
         schema: {
             operationId: 'listInvitations',
             params: siteParamsSchema,
@@ -24,7 +23,7 @@ export default async function registerInvitationRoutes(app) {
     });
 
     app.post('/sites/:siteId/invitations', {
-        config,
+        config: { permission: 'canManageMembers' },
         schema: {
             operationId: 'createInvitation',
             params: siteParamsSchema,
@@ -40,7 +39,7 @@ export default async function registerInvitationRoutes(app) {
     });
 
     app.post('/sites/:siteId/invitations/:invitationId/renewal', {
-        config,
+        config: { permission: 'canManageMembers' },
         schema: {
             operationId: 'resendInvitation',
             params: invitationParamsSchema,
@@ -53,7 +52,7 @@ export default async function registerInvitationRoutes(app) {
     });
 
     app.delete('/sites/:siteId/invitations/:invitationId', {
-        config,
+        config: { permission: 'canManageMembers' },
         schema: {
             operationId: 'cancelInvitation',
             params: invitationParamsSchema,

@@ -43,10 +43,8 @@ export default async function registerLiveViewRoutes(app) {
             const grant = { sessionId: request.sessionId, siteId: request.params.siteId };
             await authorizeGrant(context, grant);
             const token = await createLiveViewToken(context, grant);
-            const baseUrl = context.settings.publicUrl.replace(/\/$/, '');
-            return reply
-                .code(201)
-                .send({ url: new URL(`${baseUrl}/live-view?token=${token}`).href });
+            const url = new URL(`${context.settings.publicUrl}/live-view?token=${token}`);
+            return reply.code(201).send({ url: url.href });
         },
     });
 

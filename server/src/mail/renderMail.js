@@ -69,7 +69,7 @@ function renderText(mail, url) {
  * @param {import('./mailQueue.js').Mail} mail
  */
 export function renderMail(mail, { mailFrom, publicUrl }) {
-    const url = `${publicUrl.replace(/\/$/, '')}/open?siteId=${mail.siteId}`;
+    const url = `${publicUrl}/open?siteId=${mail.siteId}`;
     return {
         from: mailFrom,
         // A string would be parsed as a list of addresses.

@@ -1,4 +1,5 @@
 import { mapValues } from 'lodash-es';
+import { isRecorder } from '../devices/deviceTypes.js';
 import { createForbiddenError } from '../errors.js';
 
 export const LEVELS = ['admin', 'manager', 'user'];
@@ -37,9 +38,14 @@ export function assertPermission(membership, permissionName) {
 }
 
 export function assertCanCommandDevice(membership, device) {
-    if (device.type === 'cctv') return assertPermission(membership, 'canArm');
+    if (isRecorder(device)) return assertPermission(membership, 'canArm');
     if (device.type === 'ioController') return assertPermission(membership, 'canSwitchOutputs');
     if (!membership.lockIds.includes(device.id)) assertPermission(membership, 'canOperateAllLocks');
+}
+
+
+function getManagingPermissionName(level) {
+    return level === 'admin' ? 'canManageAdmins' : 'canManageMembers';
 }
 
 /** Returns whether `membership` may add, change or remove a member or invitation at `level`. */
@@ -51,6 +57,3 @@ export function assertCanManageLevel(membership, level) {
     assertPermission(membership, getManagingPermissionName(level));
 }
 
-function getManagingPermissionName(level) {
-    return level === 'admin' ? 'canManageAdmins' : 'canManageMembers';
-}

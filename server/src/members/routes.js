@@ -3,7 +3,6 @@ import { removeMember, updateMember } from './changeMember.js';
 import { findMembers } from './queries.js';
 import { memberChangesSchema, memberParamsSchema, memberSchema } from './schemas.js';
 
-const config = { permission: 'canManageMembers' };
 const memberReference = { $ref: 'Member#' };
 
 export default async function registerMemberRoutes(app) {
@@ -11,7 +10,7 @@ export default async function registerMemberRoutes(app) {
     app.addSchema(memberSchema);
 
     app.get('/sites/:siteId/members', {
-        config,
+        config: { permission: 'canManageMembers' },
         schema: {
             operationId: 'listMembers',
             params: siteParamsSchema,
@@ -23,7 +22,7 @@ export default async function registerMemberRoutes(app) {
     });
 
     app.patch('/sites/:siteId/members/:memberId', {
-        config,
+        config: { permission: 'canManageMembers' },
         schema: {
             operationId: 'updateMember',
             params: memberParamsSchema,
@@ -39,7 +38,7 @@ export default async function registerMemberRoutes(app) {
     });
 
     app.delete('/sites/:siteId/members/:memberId', {
-        config,
+        config: { permission: 'canManageMembers' },
         schema: {
             operationId: 'removeMember',
             params: memberParamsSchema,

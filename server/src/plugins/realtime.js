@@ -3,8 +3,7 @@ import { startNotificationListener } from '../realtime/notificationListener.js';
 import { createSocketServer } from '../realtime/socketServer.js';
 
 export default fastifyPlugin(async function registerRealtime(app) {
-    // Features that hold other connections open subscribe here to `membership:*`, `session:ended`
-    // and `site:removed` messages.
+    // A feature that holds other connections open subscribes here, to learn when access ends.
     const messageHandlers = new Set();
     app.decorate('onRealtimeMessage', (handleMessage) => messageHandlers.add(handleMessage));
 

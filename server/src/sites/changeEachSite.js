@@ -1,4 +1,5 @@
 import pMap from 'p-map';
+import { queryRows } from '../database/query.js';
 import { changeSite } from './changeSite.js';
 
 // Leaves most of the pool's ten connections to requests and device reports.
@@ -14,4 +15,11 @@ export async function changeEachSite(context, siteIds, applyChange) {
         }
     }
     await pMap(siteIds, changeOneSite, { concurrency: CONCURRENCY });
+}
+
+/** @param query `{ text, values }` of a statement that selects distinct `site_id` values. */
+export async function changeSelectedSites(context, { text, values }, applyChange) {
+    const rows = await queryRows(context.pool, text, values);
+    const siteIds = rows.map(({ siteId }) => siteId);
+    await changeEachSite(context, siteIds, applyChange);
 }

@@ -1,7 +1,7 @@
 import { maxBy } from 'lodash-es';
 import { isEntrance, isRecorder, isStateKnown } from '../devices/deviceTypes.js';
 
-export function getCctvState(recorders) {
+function getCctvState(recorders) {
     const pendingActions = recorders.map((recorder) => recorder.pendingCommand?.action);
     if (pendingActions.includes('disarm')) return 'disarming';
     if (pendingActions.includes('arm')) return 'arming';

@@ -1,7 +1,7 @@
 import { pick } from 'lodash-es';
 import { applyCameraInput } from '../live-view/applyCameraInput.js';
 import { resetSchedule } from '../schedules/resetSchedule.js';
-import { changeRearmDelay } from '../supervision/rearmSite.js';
+import { changeRearmDelay } from '../supervision/changeRearmTimer.js';
 import { resolveTimeZone } from './resolveTimeZone.js';
 
 export async function updateSite(transaction, changes, { membership, cause }) {
@@ -12,9 +12,7 @@ export async function updateSite(transaction, changes, { membership, cause }) {
     }
     applyCameraInput(transaction, changes, membership);
 
-    const timeZone = resolveTimeZone(changes.timeZone ?? site.timeZone);
-    if (timeZone !== site.timeZone) {
-        site.timeZone = timeZone;
-        await resetSchedule(transaction, cause);
-    }
+    const previousTimeZone = site.timeZone;
+    site.timeZone = resolveTimeZone(changes.timeZone ?? previousTimeZone);
+    if (site.timeZone !== previousTimeZone) await resetSchedule(transaction, previousTimeZone, cause);
 }

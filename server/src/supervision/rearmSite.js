@@ -1,20 +1,15 @@
 import { compact, uniq } from 'lodash-es';
 import { raiseAlert } from '../alerts/raiseAlert.js';
 import { sendCommand } from '../commands/sendCommand.js';
-import { createConflictError } from '../errors.js';
-import { appendEvent } from '../events/appendEvent.js';
 import { createCause } from '../events/causes.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
 import { formatSiteTime } from './problemText.js';
 import { getEffectiveRearmAt, isDisarmedInArmedHours, isScheduleOverdue } from './recorderStates.js';
-import { rearmDelayMinutesSchema } from './schemas.js';
 
 const WARNING_PERIOD_MS = 5 * MINUTE_MS;
-const EXTENSION_MS = 30 * MINUTE_MS;
-const MAX_DELAY_MS = rearmDelayMinutesSchema.maximum * MINUTE_MS;
 const REARM_CAUSE = createCause('schedule', { isRearm: true });
 
-function setRearmAt(site, rearmAt) {
+export function setRearmAt(site, rearmAt) {
     Object.assign(site, { rearmAt, isRearmWarningSent: false });
 }
 
@@ -56,23 +51,3 @@ export async function rearmSite(transaction) {
     return [site.isRearmWarningSent ? site.rearmAt : warningAt];
 }
 
-export function extendRearm(transaction, cause) {
-    const { site, now } = transaction;
-    if (!getEffectiveRearmAt(site))
-        throw createConflictError('This site is not waiting to re-arm.');
-    const rearmAt = addMilliseconds(site.rearmAt, EXTENSION_MS);
-    if (rearmAt - now > MAX_DELAY_MS) {
-        throw createConflictError('Re-arming cannot be put off by more than 8 hours.');
-    }
-    setRearmAt(site, rearmAt);
-    appendEvent(transaction, { kind: 'rearmExtended', cause, details: { rearmAt } });
-}
-
-/** A running timer starts again from now, so that a shorter delay never arms without a warning. */
-export function changeRearmDelay(transaction, rearmDelayMinutes, cause) {
-    const { site } = transaction;
-    if (rearmDelayMinutes === site.rearmDelayMinutes) return;
-    site.rearmDelayMinutes = rearmDelayMinutes;
-    setRearmAt(site, null);
-    appendEvent(transaction, { kind: 'rearmDelayChanged', cause, details: { rearmDelayMinutes } });
-}

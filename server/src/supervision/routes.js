@@ -1,5 +1,5 @@
 import { noContentSchema, siteParamsSchema } from '../schemas.js';
-import { extendRearm } from './rearmSite.js';
+import { extendRearm } from './changeRearmTimer.js';
 
 export default async function registerSupervisionRoutes(app) {
     app.post('/sites/:siteId/rearm-extensions', {

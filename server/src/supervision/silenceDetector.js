@@ -1,6 +1,6 @@
-import { queryRow, queryRows } from '../database/query.js';
+import { queryRow } from '../database/query.js';
 import { markOffline } from '../devices/markOffline.js';
-import { changeEachSite } from '../sites/changeEachSite.js';
+import { changeSelectedSites } from '../sites/changeEachSite.js';
 import { SECOND_MS } from '../time.js';
 
 export const SILENCE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
@@ -27,16 +27,13 @@ async function recordListeningInterval(pool, startedAt) {
     return interval?.startedAt;
 }
 
-async function markSilentDevices(context, cutoff) {
-    const rows = await queryRows(
-        context.pool,
-        `SELECT DISTINCT site_id FROM devices
-         WHERE offline_since IS NULL AND last_seen <= $1 AND NOT EXISTS (
-             SELECT FROM devices AS channels
-             WHERE channels.serial = devices.serial AND channels.last_seen > $1
-         )`,
-        [cutoff],
-    );
+function markSilentDevices(context, cutoff) {
+    const text = `
+        SELECT DISTINCT site_id FROM devices
+        WHERE offline_since IS NULL AND last_seen <= $1 AND NOT EXISTS (
+            SELECT FROM devices AS channels
+            WHERE channels.serial = devices.serial AND channels.last_seen > $1
+        )`;
     function markSilentSiteDevices(transaction) {
         const seenDevices = transaction.devices.filter(({ lastSeen }) => lastSeen !== null);
         // A report on one channel of a controller shows that all its channels are alive.
@@ -47,11 +44,7 @@ async function markSilentDevices(context, cutoff) {
             if (!liveSerials.has(serial)) markOffline(transaction, serial);
         }
     }
-    await changeEachSite(
-        context,
-        rows.map((row) => row.siteId),
-        markSilentSiteDevices,
-    );
+    return changeSelectedSites(context, { text, values: [cutoff] }, markSilentSiteDevices);
 }
 
 /**

@@ -11,9 +11,9 @@ import { waitUntil } from '../support/waitUntil.js';
 const CLAIMS = { iss: 'https://id.example.com', sub: 'tom', email: 'tom@example.com', name: 'Tom' };
 
 // The authorization code carries the claims that it is redeemed for.
-const server = useTestServer(() => ({
+const server = useTestServer({
     identityProvider: { redeemCode: ({ authorizationCode }) => JSON.parse(authorizationCode) },
-}));
+});
 
 function signIn(claims) {
     return createClient(server).post('/auth/session', {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { once } from 'lodash-es';
 import { startBroker } from '../../dev/broker.js';
+import { addMilliseconds } from '../../src/time.js';
 import { createClient, createSite, pairDevice, readDevice } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -47,6 +48,20 @@ test('a command is published at QoS 0 and is not retained', async () => {
 
     assert.deepEqual(await waitUntil(() => packets[0]), { action: 'open', qos: 0, retain: false });
 });
+
+for (const [remainingMs, expectedActions] of [
+    [1, ['open']],
+    [0, []],
+]) {
+    test(`a command with ${remainingMs} ms left is published ${expectedActions.length} times`, async () => {
+        const { lock } = await createSiteWithLock(server);
+        const expiresAt = addMilliseconds(server.getNow(), remainingMs);
+
+        server.context.devicePublisher.publishCommand(lock.serial, { action: 'open', expiresAt });
+
+        assert.deepEqual(await server.deviceNetwork.getActions(lock), expectedActions);
+    });
+}
 
 test('a command fails at once while the broker is down', async () => {
     const { site, lock } = await createSiteWithLock();

@@ -20,13 +20,13 @@ after(async () => {
     await dropDatabase(databaseName);
 });
 
-async function readItems(loginKey, path) {
+async function requestApi(loginKey, path, method = 'GET') {
     const { token } = await stack.signIn(loginKey);
-    const response = await fetch(stack.apiUrl + path, {
-        headers: { authorization: `Bearer ${token}` },
-    });
-    return (await response.json()).items;
+    const headers = { authorization: `Bearer ${token}` };
+    return (await fetch(stack.apiUrl + path, { method, headers })).json();
 }
+
+const readItems = async (loginKey, path) => (await requestApi(loginKey, path)).items;
 
 for (const [loginKey, expectedNames] of Object.entries({
     admin: ['Harbour Storage', 'North Compound', 'Riverside Depot', 'Solar Farm East', 'Yard A'],
@@ -40,6 +40,12 @@ for (const [loginKey, expectedNames] of Object.entries({
         assert.deepEqual(sites.map(({ name }) => name).sort(), expectedNames);
     });
 }
+
+test('signing in with an invited address accepts the invitation', async () => {
+    const sites = await readItems('sam.reid@example.com', '/sites');
+
+    assert.deepEqual(sites.map(({ name }) => name), ['Yard A']);
+});
 
 test('the last change in the history of each device is its current state', async () => {
     const { rows } = await stack.context.pool.query(
@@ -83,8 +89,11 @@ test('the browser preview may send an authorised PATCH', async () => {
     assert.equal(headers.get('access-control-allow-headers'), 'authorization');
 });
 
-test('the browser preview may frame a page of the server', async () => {
-    const { headers } = await fetch(`${stack.apiUrl}/health`);
+test('the browser preview may frame the player page', async () => {
+    const site = (await readItems('admin', '/sites')).find(({ hasLiveView }) => hasLiveView);
+    const { url } = await requestApi('admin', `/sites/${site.id}/live-view-tokens`, 'POST');
+
+    const { headers } = await fetch(url);
 
     assert.equal(headers.get('x-frame-options'), null);
     assert.match(headers.get('content-security-policy'), /frame-ancestors http:\/\/localhost:\*/);

@@ -12,7 +12,7 @@ import { waitUntil } from '../support/waitUntil.js';
 // The server refuses loopback destinations, so nothing connects to this address.
 const REFUSED_URL = 'rtsp://127.0.0.1:9/gate';
 
-const server = useTestServer(() => ({ createCameraInput: createDevCameraInput }));
+const server = useTestServer({ createCameraInput: createDevCameraInput });
 
 const createCameraSite = (input) => createSite(server, { rtspUrl: TEST_PICTURE_URL, ...input });
 const requestToken = (site, user = site.admin) => user.post(`${site.path}/live-view-tokens`);

@@ -70,6 +70,12 @@ test('an http issuer is accepted on loopback', () => {
     assert.equal(readWith({ OIDC_ISSUER: issuer }).oidcIssuer, issuer);
 });
 
+test('the public URL loses a trailing slash', () => {
+    const { publicUrl } = readWith({ PUBLIC_URL: 'https://example.com/palisade/' });
+
+    assert.equal(publicUrl, 'https://example.com/palisade');
+});
+
 test('admin addresses are trimmed and lower-cased', () => {
     const { adminEmails } = readWith({ ADMIN_EMAILS: ' Tom@Example.COM , owner@example.com,' });
 

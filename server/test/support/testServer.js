@@ -24,15 +24,16 @@ const BASE_SETTINGS = {
     adminEmails: [OWNER_EMAIL],
     secretKey: randomBytes(32),
     rtspAllowedNetworks: [],
+    trustedProxies: [],
 };
 
 /**
  * Gives the calling test file a server on its own database and broker, emptied before each test.
  * Time stands still until a test moves it, and due tasks run only when a test asks.
  *
- * @param createDependencies Returns additions to the server's context; its `settings` are merged.
+ * @param extraDependencies Additions to the server's context.
  */
-export function useTestServer(createDependencies = () => ({})) {
+export function useTestServer(extraDependencies) {
     const databaseName = `palisade_test_${randomBytes(6).toString('hex')}`;
     let now = START_TIME;
 
@@ -63,20 +64,17 @@ export function useTestServer(createDependencies = () => ({})) {
     before(async () => {
         const logger = createLogger({}, { write: (line) => server.logLines.push(line) });
         const databaseUrl = await prepareDatabase(databaseName, logger);
-        const dependencies = await createDependencies();
         server.broker = await startBroker();
-        server.context = {
-            ...dependencies,
-            settings: {
-                ...BASE_SETTINGS,
-                databaseUrl,
-                mqttUrl: server.broker.url,
-                ...dependencies.settings,
-            },
+        const dependencies = {
+            ...extraDependencies,
+            settings: { ...BASE_SETTINGS, databaseUrl, mqttUrl: server.broker.url },
             logger,
             getNow: server.getNow,
+        };
+        server.context = {
+            ...dependencies,
             pool: createPool(databaseUrl, logger),
-            devicePublisher: startDevicePublisher(server.broker.url, logger),
+            devicePublisher: startDevicePublisher(dependencies),
         };
         server.app = await buildApp(server.context);
         server.url = await server.app.listen({ host: '127.0.0.1', port: 0 });

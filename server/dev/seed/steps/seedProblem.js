@@ -5,7 +5,7 @@ import { addMilliseconds, MINUTE_MS } from '../../../src/time.js';
 const PROBLEM_AGE_MS = 35 * MINUTE_MS;
 
 /** A low battery does not depend on the hour, and the simulator resumes the stored reading. */
-export default async function seedProblem({ context, sites }) {
+export async function seedProblem({ context, sites }) {
     const site = sites['Riverside Depot'];
     const raisedAt = addMilliseconds(context.getNow(), -PROBLEM_AGE_MS);
     await changeSite({ ...context, getNow: () => raisedAt }, site.id, (transaction) => {

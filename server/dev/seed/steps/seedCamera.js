@@ -1,7 +1,7 @@
 import { changeSite } from '../../../src/sites/changeSite.js';
 import { TEST_PICTURE_URL } from '../../camera/createDevCameraInput.js';
 
-export default async function seedCamera({ context, sites }) {
+export async function seedCamera({ context, sites }) {
     await changeSite(context, sites['Yard A'].id, ({ site }) => {
         site.rtspUrl = TEST_PICTURE_URL;
     });

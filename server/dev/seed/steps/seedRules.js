@@ -18,7 +18,7 @@ const YARD_RULES = [
     },
 ];
 
-export default async function seedRules({ context, users, sites }) {
+export async function seedRules({ context, users, sites }) {
     const { id: siteId, devices } = sites['Yard A'];
     for (const [index, { trigger, target, ...fields }] of YARD_RULES.entries()) {
         const createdAt = addMilliseconds(context.getNow(), index * MINUTE_MS - RULE_AGE_MS);

@@ -68,7 +68,7 @@ async function recordVisit(transaction, { id, lockId, label }) {
     });
 }
 
-export default async function seedAccessCodes({ context, users, sites }) {
+export async function seedAccessCodes({ context, users, sites }) {
     const site = sites['Yard A'];
 
     function resolveTime([dayOffset, localTime]) {

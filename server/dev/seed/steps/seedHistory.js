@@ -62,7 +62,7 @@ function writeHistory(transaction, routine, users) {
     }
 }
 
-export default async function seedHistory({ context, users, sites }) {
+export async function seedHistory({ context, users, sites }) {
     for (const [siteName, routine] of Object.entries(DAILY_ROUTINES)) {
         await changeSite(context, sites[siteName].id, (transaction) =>
             writeHistory(transaction, routine, users),

@@ -1,9 +1,8 @@
 import { acknowledgeAlert } from '../../../src/alerts/acknowledgeAlert.js';
 import { getRecipientLevels } from '../../../src/alerts/alertTypes.js';
 import { insertAlert } from '../../../src/alerts/queries.js';
-import { saveInvitation } from '../../../src/invitations/queries.js';
 import { changeSite } from '../../../src/sites/changeSite.js';
-import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/time.js';
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../../src/time.js';
 
 const RESPONSE_TIME_MS = 4 * MINUTE_MS;
 
@@ -47,21 +46,6 @@ function seedAlert(
     });
 }
 
-function seedInvitation({ context, users, sites }) {
-    const site = sites['Yard A'];
-    return changeSite(context, site.id, (transaction) =>
-        saveInvitation(transaction, {
-            email: 'sam.reid@example.com',
-            level: 'user',
-            canArm: false,
-            lockIds: [site.devices['Key box'].id],
-            invitedBy: users.admin.id,
-            expiresAt: addMilliseconds(transaction.now, 5 * DAY_MS),
-        }),
-    );
-}
-
-export default async function seedMembers(seed) {
-    await seedInvitation(seed);
+export async function seedAlerts(seed) {
     for (const pastAlert of PAST_ALERTS) await seedAlert(seed, pastAlert);
 }

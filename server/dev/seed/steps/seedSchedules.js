@@ -25,7 +25,7 @@ const SCHEDULE_BY_SITE_NAME = {
 };
 
 // Only the feed is backdated: `scheduleProcessedUntil` stays at the present, so nothing is due.
-export default async function seedSchedules({ context, users, sites }) {
+export async function seedSchedules({ context, users, sites }) {
     const createdAt = addMilliseconds(context.getNow(), -SCHEDULE_AGE_MS);
     const cause = createManualCause(users.admin);
     for (const [siteName, inputs] of Object.entries(SCHEDULE_BY_SITE_NAME)) {
