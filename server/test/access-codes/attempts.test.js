@@ -54,9 +54,9 @@ test('a code is rejected a millisecond before validFrom', async () => {
     await assertRejected(fixture, 'early');
 });
 
-test('a code without its leading zeros is rejected', async (t) => {
+test('a code without its leading zeros is rejected', async (testContext) => {
     const fixture = await createLockedSite(server);
-    mockDraws(t, [421700]);
+    mockDraws(testContext, [421700]);
     await fixture.generateCode();
 
     await fixture.enterCode('421700');

@@ -1,23 +1,18 @@
 import crypto from 'node:crypto';
 import { addMilliseconds, HOUR_MS } from '../../src/time.js';
-import { createSite, getCreatedRecord, pairDevice } from '../support/fixtures.js';
+import { createSiteWithLock, getCreatedRecord } from '../support/fixtures.js';
 import { START_TIME } from '../support/testServer.js';
 
 export const getTimeAfterStart = (durationMs) => addMilliseconds(START_TIME, durationMs);
 
-/** Makes the generator draw `numbers`, in order, during the test `t`. */
-export function mockDraws(t, numbers) {
-    t.mock.method(crypto, 'randomInt', () => numbers.shift());
+/** Makes the generator draw `numbers`, in order, during the test. */
+export function mockDraws(testContext, numbers) {
+    testContext.mock.method(crypto, 'randomInt', () => numbers.shift());
 }
 
 /** Returns a site with a closed padlock. By default a code is valid for the first hour. */
 export async function createLockedSite(server) {
-    const site = await createSite(server);
-    const lock = await pairDevice(server, site, {
-        type: 'padlock',
-        name: 'Main gate',
-        state: 'closed',
-    });
+    const { site, lock } = await createSiteWithLock(server);
     const codesPath = `${site.path}/access-codes`;
 
     function requestCode(input, member = site.admin) {
@@ -35,7 +30,7 @@ export async function createLockedSite(server) {
         codesPath,
         requestCode,
         generateCode: async (input, member) => getCreatedRecord(await requestCode(input, member)),
-        revokeCode: ({ id }, member = site.admin) => member.delete(`${codesPath}/${id}`),
+        revokeCode: ({ id }) => site.admin.delete(`${codesPath}/${id}`),
         listCodes: async () => (await site.admin.get(codesPath)).body.items,
         enterCode: (code, attemptedAt = server.getNow()) =>
             server.deviceNetwork.publish(lock, 'code-attempt', { code, attemptedAt }),

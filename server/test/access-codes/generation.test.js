@@ -8,24 +8,24 @@ import { createLockedSite, getTimeAfterStart, mockDraws } from './codeFixtures.j
 
 const server = useTestServer();
 
-test('a code is a string of eight digits that keeps its leading zeros', async (t) => {
+test('a code is a string of eight digits that keeps its leading zeros', async (testContext) => {
     const { generateCode } = await createLockedSite(server);
-    mockDraws(t, [421700]);
+    mockDraws(testContext, [421700]);
 
     assert.equal((await generateCode()).code, '00421700');
 });
 
-test('the generator draws again when the code is active on the lock', async (t) => {
+test('the generator draws again when the code is active on the lock', async (testContext) => {
     const { generateCode } = await createLockedSite(server);
-    mockDraws(t, [11111111, 11111111, 22222222]);
+    mockDraws(testContext, [11111111, 11111111, 22222222]);
     await generateCode();
 
     assert.equal((await generateCode()).code, '22222222');
 });
 
-test('a revoked code is not issued again for its lock', async (t) => {
+test('a revoked code is not issued again for its lock', async (testContext) => {
     const { generateCode, revokeCode } = await createLockedSite(server);
-    mockDraws(t, [11111111, 11111111, 22222222]);
+    mockDraws(testContext, [11111111, 11111111, 22222222]);
     await revokeCode(await generateCode());
 
     assert.equal((await generateCode()).code, '22222222');

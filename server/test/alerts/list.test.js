@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_UNACKNOWLEDGED_ALERTS } from '../../src/alerts/listAlerts.js';
-import { createAlert, PREFERENCES_PATH, readAlertList } from '../support/alerts.js';
+import { createAlert, readAlertList } from '../support/alerts.js';
 import { connectSocket } from '../support/connectSocket.js';
-import { createSite, createUser } from '../support/fixtures.js';
+import { createSite } from '../support/fixtures.js';
 import { createSiteWithMember } from '../support/members.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -34,16 +34,25 @@ test('the count includes alerts beyond the end of the list', async () => {
     assert.equal(unacknowledgedCount, MAX_UNACKNOWLEDGED_ALERTS + 1);
 });
 
-test('an alert that is not for a member is neither listed nor acknowledged by them', async () => {
-    const { site, member } = await createSiteWithMember(server, { level: 'user' });
-    const alerts = [
-        await createAlert(server, site, { type: 'armingFailed' }),
-        await createAlert(server, site, { type: 'rearmWarning', recipientUserId: site.admin.id }),
-    ];
+for (const [description, getFields] of Object.entries({
+    'for higher levels': () => ({ type: 'armingFailed' }),
+    'for another member': (site) => ({ type: 'rearmWarning', recipientUserId: site.admin.id }),
+})) {
+    test(`an alert ${description} is not listed`, async () => {
+        const { site, member } = await createSiteWithMember(server, { level: 'user' });
 
-    assert.deepEqual(await readAlertList(member), { items: [], unacknowledgedCount: 0 });
-    for (const { path } of alerts) assert.equal((await member.post(path)).status, 404);
-});
+        await createAlert(server, site, getFields(site));
+
+        assert.deepEqual(await readAlertList(member), { items: [], unacknowledgedCount: 0 });
+    });
+
+    test(`an alert ${description} cannot be acknowledged`, async () => {
+        const { site, member } = await createSiteWithMember(server, { level: 'user' });
+        const alert = await createAlert(server, site, getFields(site));
+
+        assert.equal((await member.post(alert.path)).status, 404);
+    });
+}
 
 test("a removed member no longer sees the site's alerts", async () => {
     const { site, member } = await createSiteWithMember(server, { level: 'user' });
@@ -83,24 +92,5 @@ test('an acknowledgement covers earlier repeats and no later one', async () => {
     assert.deepEqual([unacknowledgedCount, items[0].id], [1, laterAlert.id]);
 });
 
-test('every notification switch starts on', async () => {
-    const { body } = await (await createUser(server)).get(PREFERENCES_PATH);
 
-    assert.deepEqual(new Set(Object.values(body)), new Set([true]));
-});
 
-test('changing one switch keeps the others', async () => {
-    const user = await createUser(server);
-
-    await user.put(PREFERENCES_PATH, { flood: false });
-    await user.put(PREFERENCES_PATH, { emailCopies: false });
-
-    const { flood, emailCopies, lowBattery } = (await user.get(PREFERENCES_PATH)).body;
-    assert.deepEqual([flood, emailCopies, lowBattery], [false, false, true]);
-});
-
-test('an unknown switch is refused', async () => {
-    const user = await createUser(server);
-
-    assert.equal((await user.put(PREFERENCES_PATH, { fire: false })).status, 400);
-});

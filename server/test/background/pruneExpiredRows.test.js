@@ -2,19 +2,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BATCH_ROW_COUNT, pruneExpiredRows } from '../../src/background/pruneExpiredRows.js';
 import { addMilliseconds, DAY_MS } from '../../src/time.js';
-import { createSite, getCreatedRecord, pairDevice } from '../support/fixtures.js';
+import { createSiteWithLock } from '../support/fixtures.js';
+import { createInvitation } from '../support/invitations.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
 /** Fills every pruned table, and `events`, with rows from `START_TIME`. */
 async function createHistory() {
-    const site = await createSite(server);
-    const lock = await pairDevice(server, site, { type: 'padlock', state: 'closed' });
+    const { site, lock } = await createSiteWithLock(server);
     await site.admin.post(`${lock.path}/commands`, { action: 'open' });
     await server.deviceNetwork.confirmLastCommand(lock);
-    const input = { email: 'guest@example.com', level: 'user' };
-    const invitation = getCreatedRecord(await site.admin.post(`${site.path}/invitations`, input));
+    const invitation = await createInvitation(site);
     return { lock, invitation };
 }
 

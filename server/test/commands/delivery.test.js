@@ -3,16 +3,12 @@ import { test } from 'node:test';
 import { once } from 'lodash-es';
 import { startBroker } from '../../dev/broker.js';
 import { addMilliseconds } from '../../src/time.js';
-import { createClient, createSite, pairDevice, readDevice } from '../support/fixtures.js';
+import { createClient, createSiteWithLock, readDevice } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = useTestServer();
 
-async function createSiteWithLock() {
-    const site = await createSite(server);
-    return { site, lock: await pairDevice(server, site, { type: 'padlock' }) };
-}
 
 /** Returns an array that receives each `open` or `close` packet that the broker accepts. */
 function recordLockCommands() {
@@ -41,7 +37,7 @@ async function startBrokerOutage() {
 }
 
 test('a command is published at QoS 0 and is not retained', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const packets = recordLockCommands();
 
     await site.admin.post(`${lock.path}/commands`, { action: 'open' });
@@ -64,7 +60,7 @@ for (const [remainingMs, expectedActions] of [
 }
 
 test('a command fails at once while the broker is down', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     await startBrokerOutage();
 
     const { body } = await site.admin.post(`${lock.path}/commands`, { action: 'open' });
@@ -74,7 +70,7 @@ test('a command fails at once while the broker is down', async () => {
 });
 
 test('nothing from an outage is delivered when the broker returns', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const outage = await startBrokerOutage();
     await site.admin.post(`${lock.path}/commands`, { action: 'open' });
     // The connection can also drop between a command's commit and its publication.

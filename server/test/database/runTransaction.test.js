@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { DatabaseUnavailableError } from '../../src/database/errors.js';
 import { queryRow, runTransaction } from '../../src/database/query.js';
 import { createConflictError } from '../../src/errors.js';
-import { createUser } from '../support/fixtures.js';
+import { lockSite } from '../../src/sites/queries.js';
+import { createSite, createUser } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = useTestServer();
 
@@ -55,4 +57,16 @@ test('a connection that ends during a transaction is reported as an outage', asy
 
 test('an invalid statement is not reported as an outage', async () => {
     await assert.rejects(queryRow(server.context.pool, 'SELECT 1 / 0'), { code: '22012' });
+});
+
+test('an instance that hangs inside a transaction loses its site lock', async () => {
+    const site = await createSite(server);
+    const client = await server.context.pool.connect();
+    server.cleanupCallbacks.push(() => client.release(true));
+    await client.query('BEGIN');
+    await lockSite(client, site.id);
+
+    await waitUntil(async () => (await site.admin.patch(site.path, { name: 'Yard B' })).body.id);
+
+    await assert.rejects(client.query('COMMIT'));
 });

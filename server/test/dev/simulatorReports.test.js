@@ -6,24 +6,24 @@ import { startSimulatorFixture } from './simulatorFixture.js';
 
 const isSecondMessage = (body, index) => index === 1;
 
-test('a device sends a snapshot when it connects', async (t) => {
-    const { waitForBody } = await startSimulatorFixture(t);
+test('a device sends a snapshot when it connects', async (testContext) => {
+    const { waitForBody } = await startSimulatorFixture(testContext);
 
     const { state, isSnapshot, battery } = await waitForBody('PL-1', 'report');
 
     assert.deepEqual([state, isSnapshot, battery], ['closed', true, 80]);
 });
 
-test('a device sends heartbeats repeatedly', async (t) => {
-    const { waitForBody } = await startSimulatorFixture(t, { heartbeatIntervalMs: 10 });
+test('a device sends heartbeats repeatedly', async (testContext) => {
+    const { waitForBody } = await startSimulatorFixture(testContext, { heartbeatIntervalMs: 10 });
 
     const heartbeat = await waitForBody('PL-1', 'heartbeat', isSecondMessage);
 
     assert.equal(heartbeat.battery, 80);
 });
 
-test('a device with stopped heartbeats sends none', async (t) => {
-    const { simulator, runCommand, getBodies } = await startSimulatorFixture(t);
+test('a device with stopped heartbeats sends none', async (testContext) => {
+    const { simulator, runCommand, getBodies } = await startSimulatorFixture(testContext);
 
     await simulator.setHeartbeatEnabled('PL-1', false);
     await simulator.setBattery('PL-1', 10);
@@ -32,8 +32,8 @@ test('a device with stopped heartbeats sends none', async (t) => {
     assert.deepEqual(getBodies('PL-1', 'heartbeat'), []);
 });
 
-test('a wrong clock dates the heartbeat', async (t) => {
-    const { simulator, waitForBody } = await startSimulatorFixture(t);
+test('a wrong clock dates the heartbeat', async (testContext) => {
+    const { simulator, waitForBody } = await startSimulatorFixture(testContext);
 
     await simulator.setClockOffset('PL-1', -10 * MINUTE_MS);
 
@@ -41,8 +41,8 @@ test('a wrong clock dates the heartbeat', async (t) => {
     assert.equal(Math.round((new Date(sentAt) - Date.now()) / MINUTE_MS), -10);
 });
 
-test('a power cut publishes the last will, and restoring it announces the device', async (t) => {
-    const { simulator, getBodies } = await startSimulatorFixture(t);
+test('a power cut publishes the last will, and restoring it announces the device', async (testContext) => {
+    const { simulator, getBodies } = await startSimulatorFixture(testContext);
 
     await simulator.setPower('PL-1', false);
     await simulator.setPower('PL-1', true);
@@ -51,8 +51,8 @@ test('a power cut publishes the last will, and restoring it announces the device
     assert.deepEqual(getBodies('PL-1', 'availability'), ['online', 'offline', 'online']);
 });
 
-test('a change without power arrives as a snapshot', async (t) => {
-    const { simulator, waitForBody } = await startSimulatorFixture(t);
+test('a change without power arrives as a snapshot', async (testContext) => {
+    const { simulator, waitForBody } = await startSimulatorFixture(testContext);
     await simulator.setPower('PL-1', false);
 
     await simulator.setState('PL-1', 'open');
@@ -62,8 +62,8 @@ test('a change without power arrives as a snapshot', async (t) => {
     assert.deepEqual([state, isSnapshot], ['open', true]);
 });
 
-test('a restarted recorder comes back disarmed with no command', async (t) => {
-    const { simulator, waitForBody } = await startSimulatorFixture(t);
+test('a restarted recorder comes back disarmed with no command', async (testContext) => {
+    const { simulator, waitForBody } = await startSimulatorFixture(testContext);
 
     await simulator.restartRecorder('CCTV-1');
 
@@ -71,8 +71,8 @@ test('a restarted recorder comes back disarmed with no command', async (t) => {
     assert.deepEqual([state, commandId], ['disarmed', undefined]);
 });
 
-test('a forced lock reports open with its fault', async (t) => {
-    const { simulator, waitForBody } = await startSimulatorFixture(t);
+test('a forced lock reports open with its fault', async (testContext) => {
+    const { simulator, waitForBody } = await startSimulatorFixture(testContext);
 
     await simulator.reportFault('PL-1', 'forced');
 
@@ -80,8 +80,8 @@ test('a forced lock reports open with its fault', async (t) => {
     assert.deepEqual([state, faultType], ['open', 'forced']);
 });
 
-test('a state that does not suit the device is refused', async (t) => {
-    const { simulator } = await startSimulatorFixture(t);
+test('a state that does not suit the device is refused', async (testContext) => {
+    const { simulator } = await startSimulatorFixture(testContext);
 
     await assert.rejects(simulator.setState('PL-1', 'wet'), /PL-1 cannot be wet/);
 });

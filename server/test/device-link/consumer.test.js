@@ -2,23 +2,18 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { holdSiteLock, startDatabaseOutage } from '../support/databaseFaults.js';
-import { createSite, pairDevice, readDevice, readEvents } from '../support/fixtures.js';
+import { createSite, createSiteWithLock, pairDevice, readDevice, readEvents } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = useTestServer();
 
-async function createSiteWithLock() {
-    const site = await createSite(server);
-    const lock = await pairDevice(server, site, { type: 'padlock', state: 'closed' });
-    return { site, lock };
-}
 
 const hasLogLine = (text) => server.logLines.some((line) => line.includes(text));
 
 for (const payload of ['', '{"state":', 'null', '[]', '{"state":"open"}', 'x'.repeat(5000)]) {
     test(`the link survives the malformed report "${payload.slice(0, 20)}"`, async () => {
-        const { site, lock } = await createSiteWithLock();
+        const { site, lock } = await createSiteWithLock(server);
 
         await server.deviceNetwork.publish(lock, 'report', payload);
         await server.deviceNetwork.report(lock, 'open');
@@ -38,8 +33,8 @@ test('a report from an unpaired serial is not kept for a later pairing', async (
 });
 
 test('a report whose site is deleted while it waits does not stop the link', async () => {
-    const deleted = await createSiteWithLock();
-    const { site, lock } = await createSiteWithLock();
+    const deleted = await createSiteWithLock(server);
+    const { site, lock } = await createSiteWithLock(server);
     const siteLock = await holdSiteLock(server, deleted.site);
     const acknowledgement = server.deviceNetwork.report(deleted.lock, 'open');
     await siteLock.waitForBlockedQuery();
@@ -53,7 +48,7 @@ test('a report whose site is deleted while it waits does not stop the link', asy
 });
 
 test('a report is retried until the database returns', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const outage = await startDatabaseOutage(server);
     const acknowledgement = server.deviceNetwork.report(lock, 'open');
     await waitUntil(() => hasLogLine('Device message failed'));
@@ -65,7 +60,7 @@ test('a report is retried until the database returns', async () => {
 });
 
 test('a report that the database can never store does not stop the link', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const { pool } = server.context;
     await pool.query('ALTER TABLE devices ADD CONSTRAINT battery_check CHECK (battery <> 13)');
     server.cleanupCallbacks.push(() =>
@@ -80,7 +75,7 @@ test('a report that the database can never store does not stop the link', async 
 });
 
 test('a report that a restart interrupts is applied once', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const siteLock = await holdSiteLock(server, site);
     const acknowledgement = server.deviceNetwork.report(lock, 'open');
     await siteLock.waitForBlockedQuery();

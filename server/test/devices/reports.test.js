@@ -2,23 +2,18 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addMilliseconds, HOUR_MS } from '../../src/time.js';
-import { createSite, pairDevice, readDevice, readEvents } from '../support/fixtures.js';
+import { createSite, createSiteWithLock, pairDevice, readDevice, readEvents } from '../support/fixtures.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-async function createSiteWithLock() {
-    const site = await createSite(server);
-    const lock = await pairDevice(server, site, { type: 'padlock', state: 'closed' });
-    return { site, lock };
-}
 
 async function readReportedStates(site) {
     return (await readEvents(site, 'stateChanged')).map(({ details }) => details.state).reverse();
 }
 
 test('a report sets the state, the telemetry and the last seen time', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     await server.advanceTime(HOUR_MS);
 
     await server.deviceNetwork.report(lock, 'open', { battery: 0, signalStrength: 71 });
@@ -31,7 +26,7 @@ test('a report sets the state, the telemetry and the last seen time', async () =
 });
 
 test('a report of the current state adds no event', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
 
     await server.deviceNetwork.report(lock, 'closed');
 
@@ -39,7 +34,7 @@ test('a report of the current state adds no event', async () => {
 });
 
 test('a redelivered report does not undo a later one', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const reportId = randomUUID();
     await server.deviceNetwork.report(lock, 'open', { reportId });
     await server.deviceNetwork.report(lock, 'closed');
@@ -50,7 +45,7 @@ test('a redelivered report does not undo a later one', async () => {
 });
 
 test('a state that the device type does not have is ignored', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
 
     await server.deviceNetwork.report(lock, 'armed');
 
@@ -70,7 +65,7 @@ test('a report changes only the device on its channel', async () => {
 });
 
 test('an event takes the time of a delayed report', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const reportedAt = addMilliseconds(START_TIME, HOUR_MS).toISOString();
     await server.advanceTime(5 * HOUR_MS);
 
@@ -80,7 +75,7 @@ test('an event takes the time of a delayed report', async () => {
 });
 
 test('an event is never dated in the future', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
 
     await server.deviceNetwork.report(lock, 'open', { reportedAt: '2099-01-01T00:00:00Z' });
 
@@ -88,7 +83,7 @@ test('an event is never dated in the future', async () => {
 });
 
 test('an opening without a command id has no actor, even while a command is pending', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     await site.admin.post(`${lock.path}/commands`, { action: 'open' });
 
     await server.deviceNetwork.report(lock, 'open');
@@ -98,7 +93,7 @@ test('an opening without a command id has no actor, even while a command is pend
 });
 
 test('a command is credited with one opening only', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const { body: command } = await site.admin.post(`${lock.path}/commands`, { action: 'open' });
     await server.deviceNetwork.confirmLastCommand(lock);
     await server.deviceNetwork.report(lock, 'closed');
@@ -109,7 +104,7 @@ test('a command is credited with one opening only', async () => {
 });
 
 test('a device cannot confirm the command of another device', async () => {
-    const { site, lock } = await createSiteWithLock();
+    const { site, lock } = await createSiteWithLock(server);
     const otherLock = await pairDevice(server, site, { type: 'padlock', state: 'closed' });
     const { body: command } = await site.admin.post(`${lock.path}/commands`, { action: 'open' });
 

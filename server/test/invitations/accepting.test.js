@@ -42,7 +42,16 @@ test('one sign-in accepts the invitations of every site', async () => {
     assert.deepEqual(await readLevels(await signInAsInvitee(server)), ['user', 'manager']);
 });
 
-test('accepting ends the invitation and appends an event', async () => {
+test('accepting ends the invitation', async () => {
+    const site = await createSite(server);
+    await createInvitation(site);
+
+    await signInAsInvitee(server);
+
+    assert.deepEqual(await readInvitations(site), []);
+});
+
+test('the feed records the new member', async () => {
     const site = await createSite(server);
     await createInvitation(site);
 
@@ -50,7 +59,6 @@ test('accepting ends the invitation and appends an event', async () => {
 
     const [event] = await readEvents(site, 'memberAdded');
     assert.deepEqual(event.details, { memberName: 'Tom', level: 'user' });
-    assert.deepEqual(await readInvitations(site), []);
 });
 
 test('an unverified address accepts nothing', async () => {

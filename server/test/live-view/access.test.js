@@ -127,10 +127,10 @@ test('one member’s sign-out leaves another’s video running', async () => {
     assert.equal(adminStream.hasEnded(), false);
 });
 
-test('without ffmpeg the log says what is missing', async (t) => {
+test('without ffmpeg the log says what is missing', async (testContext) => {
     const site = await createCameraSite();
     const originalPath = process.env.PATH;
-    t.after(() => Object.assign(process.env, { PATH: originalPath }));
+    testContext.after(() => Object.assign(process.env, { PATH: originalPath }));
     process.env.PATH = '/nonexistent';
 
     const stream = await watchSite(site);

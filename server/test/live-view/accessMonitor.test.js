@@ -27,15 +27,15 @@ test('access that ended just before watching began ends the video', async () => 
     assert.equal(output.destroyed, true);
 });
 
-test('the periodic check ends video whose removal message was lost', async (t) => {
-    t.mock.timers.enable({ apis: ['setInterval'] });
+test('the periodic check ends video whose removal message was lost', async (testContext) => {
+    testContext.mock.timers.enable({ apis: ['setInterval'] });
     const database = { rows: [SITE] };
     const output = watchViewer(database);
     await flushPromises();
     assert.equal(output.destroyed, false);
 
     database.rows = [];
-    t.mock.timers.tick(CHECK_INTERVAL_MS);
+    testContext.mock.timers.tick(CHECK_INTERVAL_MS);
     await flushPromises();
 
     assert.equal(output.destroyed, true);

@@ -34,11 +34,17 @@ test('check 11: a site has a live view once it has a URL', async () => {
     assert.deepEqual([site.hasLiveView, body.hasLiveView], [false, true]);
 });
 
-test('credentials are stored encrypted, and are in no response or log', async () => {
+test('credentials can be decrypted from their row', async () => {
+    assert.deepEqual(await readCredentials(await createSite(server, CAMERA)), CREDENTIALS);
+});
+
+test('a response says that there are credentials', async () => {
+    assert.equal((await createSite(server, CAMERA)).hasRtspCredentials, true);
+});
+
+test('the password is in no response, row or log', async () => {
     const site = await createSite(server, CAMERA);
 
-    assert.deepEqual(await readCredentials(site), CREDENTIALS);
-    assert.equal(site.hasRtspCredentials, true);
     assert.doesNotMatch(JSON.stringify([site, await readRow(site), server.logLines]), /ss#1/);
 });
 

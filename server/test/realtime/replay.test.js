@@ -5,20 +5,16 @@ import fc from 'fast-check';
 import { map, range, sum } from 'lodash-es';
 import { getSiteRoom, publishMessages } from '../../src/realtime/messages.js';
 import { MAX_REPLAYED_EVENTS_PER_SITE } from '../../src/realtime/readReplay.js';
-import { appendEvents } from '../support/appendEvents.js';
+import { appendAndReceiveEvent, appendEvents } from '../support/appendEvents.js';
 import { connectSocket } from '../support/connectSocket.js';
 import { createSite } from '../support/fixtures.js';
+import { createSiteWithMember } from '../support/members.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
 const getSequenceNumbers = (phone) => map(phone.getPayloads('event:new'), 'sequenceNumber');
 const shouldReloadFeed = (phone) => phone.getPayloads('replay:end')[0].shouldReloadFeed;
-
-async function appendAndReceiveEvent(phone, site) {
-    const [event] = await appendEvents(server, site);
-    await phone.waitForPayload('event:new', ({ id }) => id === event.id);
-}
 
 test('the events after the last seen one are replayed', async () => {
     const site = await createSite(server);
@@ -38,15 +34,18 @@ test('a site that the client does not list is not replayed', async () => {
     assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [[], false]);
 });
 
-test('a site whose membership was removed meanwhile is not replayed', async () => {
-    const site = await createSite(server);
-    await appendEvents(server, site, 3);
-    await server.context.pool.query('DELETE FROM memberships WHERE site_id = $1', [site.id]);
+test('300 missed events are replayed in order, and none of a site left meanwhile', async () => {
+    const { site: removedSite, member } = await createSiteWithMember(server, { level: 'admin' });
+    const site = await createSite(server, { admin: member });
+    const events = await appendEvents(server, site, 300);
+    await appendEvents(server, removedSite, 3);
+    await removedSite.admin.delete(member.path);
 
-    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+    const phone = await connectSocket(server, member, { [site.id]: null, [removedSite.id]: null });
 
-    assert.deepEqual(getSequenceNumbers(phone), []);
+    assert.deepEqual(map(phone.getPayloads('event:new'), 'id'), map(events, 'id'));
 });
+
 
 test('500 missed events are replayed', async () => {
     const site = await createSite(server);

@@ -9,8 +9,8 @@ export async function createArmedSite(server) {
 }
 
 /** Without `fields`, the rule is "padlock open → disarm". */
-export function postRule(site, fields, member = site.admin) {
-    return member.post(site.rulesPath, {
+export function postRule(site, fields) {
+    return site.admin.post(site.rulesPath, {
         triggerDeviceId: site.padlock.id,
         triggerEvent: 'open',
         targetDeviceId: site.recorder.id,

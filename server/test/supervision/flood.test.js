@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createSite, pairDevice } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
-import { readAlertTypes, readProblemMessages } from './fixtures.js';
+import { readAlertTypes, readProblemMessages } from './supervisionFixtures.js';
 
 const server = useTestServer();
 

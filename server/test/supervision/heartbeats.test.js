@@ -2,16 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMilliseconds, MINUTE_MS } from '../../src/time.js';
 import { holdSiteLock } from '../support/databaseFaults.js';
-import { createSite, pairDevice, readDevice, readSite } from '../support/fixtures.js';
+import { createSite, createSiteWithLock, pairDevice, readDevice, readSite } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
-import { pairGate, readAlertTypes, readProblemMessages, sendHeartbeat } from './fixtures.js';
+import { readAlertTypes, readProblemMessages, sendHeartbeat } from './supervisionFixtures.js';
 
 const server = useTestServer();
 
-async function createSiteWithGate() {
-    const site = await createSite(server);
-    return { site, gate: await pairGate(server, site) };
-}
 
 async function sendClockOffsets(device, offsetsMs) {
     for (const offsetMs of offsetsMs) {
@@ -20,20 +16,20 @@ async function sendClockOffsets(device, offsetsMs) {
 }
 
 test('a heartbeat sets the telemetry and the last seen time', async () => {
-    const { site, gate } = await createSiteWithGate();
+    const { site, lock } = await createSiteWithLock(server);
     await server.advanceTime(MINUTE_MS);
 
-    await sendHeartbeat(server, gate, { battery: 64, signalStrength: 31 });
+    await sendHeartbeat(server, lock, { battery: 64, signalStrength: 31 });
 
-    const { battery, signalStrength, lastSeen } = await readDevice(site, gate);
+    const { battery, signalStrength, lastSeen } = await readDevice(site, lock);
     assert.deepEqual([battery, signalStrength, lastSeen], [64, 31, '2027-01-11T12:01:00.000Z']);
 });
 
 test('a routine heartbeat announces nothing', async () => {
-    const { site, gate } = await createSiteWithGate();
+    const { site, lock } = await createSiteWithLock(server);
     const { stateVersion } = await readSite(site);
 
-    await sendHeartbeat(server, gate, { battery: 64 });
+    await sendHeartbeat(server, lock, { battery: 64 });
 
     assert.equal((await readSite(site)).stateVersion, stateVersion);
 });
@@ -51,46 +47,46 @@ test('the heartbeat of a controller covers all its channels', async () => {
 });
 
 test('a locked site gets its heartbeat after its lock, and delays no other site', async () => {
-    const locked = await createSiteWithGate();
-    const other = await createSiteWithGate();
+    const locked = await createSiteWithLock(server);
+    const other = await createSiteWithLock(server);
     const siteLock = await holdSiteLock(server, locked.site);
-    await server.deviceNetwork.publish(other.gate, 'heartbeat', {
+    await server.deviceNetwork.publish(other.lock, 'heartbeat', {
         sentAt: server.getNow(),
         battery: 70,
     });
 
-    const batch = sendHeartbeat(server, locked.gate, { battery: 60 });
+    const batch = sendHeartbeat(server, locked.lock, { battery: 60 });
     await siteLock.waitForBlockedQuery();
-    assert.equal((await readDevice(other.site, other.gate)).battery, 70);
-    assert.equal((await readDevice(locked.site, locked.gate)).battery, null);
+    assert.equal((await readDevice(other.site, other.lock)).battery, 70);
+    assert.equal((await readDevice(locked.site, locked.lock)).battery, null);
     await Promise.all([siteLock.commit(), batch]);
 
-    assert.equal((await readDevice(locked.site, locked.gate)).battery, 60);
+    assert.equal((await readDevice(locked.site, locked.lock)).battery, 60);
 });
 
 test('a battery is a problem below 20%', async () => {
-    const { site, gate } = await createSiteWithGate();
-    await sendHeartbeat(server, gate, { battery: 20 });
+    const { site, lock } = await createSiteWithLock(server);
+    await sendHeartbeat(server, lock, { battery: 20 });
     assert.deepEqual(await readProblemMessages(site), []);
 
-    await sendHeartbeat(server, gate, { battery: 19 });
+    await sendHeartbeat(server, lock, { battery: 19 });
 
     assert.deepEqual(await readProblemMessages(site), ['Gate has a low battery']);
 });
 
 test('a battery that fluctuates around 20% alerts once', async () => {
-    const { site, gate } = await createSiteWithGate();
+    const { site, lock } = await createSiteWithLock(server);
 
-    for (const battery of [19, 21, 19, 18]) await sendHeartbeat(server, gate, { battery });
+    for (const battery of [19, 21, 19, 18]) await sendHeartbeat(server, lock, { battery });
 
     assert.deepEqual(await readAlertTypes(server, site), ['lowBattery']);
 });
 
 test('a new battery clears the problem', async () => {
-    const { site, gate } = await createSiteWithGate();
-    await sendHeartbeat(server, gate, { battery: 5 });
+    const { site, lock } = await createSiteWithLock(server);
+    await sendHeartbeat(server, lock, { battery: 5 });
 
-    await sendHeartbeat(server, gate, { battery: 100 });
+    await sendHeartbeat(server, lock, { battery: 100 });
 
     assert.deepEqual(await readProblemMessages(site), []);
 });
@@ -106,18 +102,18 @@ for (const [title, offsetsMs, expectedAlertTypes] of [
     ['heartbeats that a backlog delayed raise no alert', [-80_000, -20_000, 0], []],
 ]) {
     test(title, async () => {
-        const { site, gate } = await createSiteWithGate();
+        const { site, lock } = await createSiteWithLock(server);
 
-        await sendClockOffsets(gate, offsetsMs);
+        await sendClockOffsets(lock, offsetsMs);
 
         assert.deepEqual(await readAlertTypes(server, site), expectedAlertTypes);
     });
 }
 
 test('a corrected clock clears the problem', async () => {
-    const { site, gate } = await createSiteWithGate();
+    const { site, lock } = await createSiteWithLock(server);
 
-    await sendClockOffsets(gate, [12_000, 0]);
+    await sendClockOffsets(lock, [12_000, 0]);
 
     assert.deepEqual(await readProblemMessages(site), []);
 });

@@ -12,7 +12,7 @@ import {
     readProblemMessages,
     sendHeartbeat,
     sendLastWill,
-} from './fixtures.js';
+} from './supervisionFixtures.js';
 
 const server = useTestServer();
 

@@ -10,13 +10,13 @@ import { connectSocket } from '../support/connectSocket.js';
 import { createSite } from '../support/fixtures.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
 import {
-    createScheduledSite,
+    createSiteInArmedHours,
     createSiteWithRecorder,
     pairGate,
     readAlertTypes,
     readProblemMessages,
     runCctvCommand,
-} from './fixtures.js';
+} from './supervisionFixtures.js';
 
 const server = useTestServer();
 
@@ -42,7 +42,7 @@ function getFaults(index) {
     };
 }
 
-async function pairTroubledDevices(transaction) {
+async function pairFaultyDevices(transaction) {
     Object.assign(transaction.site, {
         scheduledCctvState: 'armed',
         scheduledCctvStateAt: START_TIME,
@@ -107,9 +107,9 @@ test('closing the entrance clears the problem', async () => {
     assert.deepEqual(await readProblemMessages(site), []);
 });
 
-test('site:cctv fits a notification with 200 troubled devices with long names', async () => {
+test('site:cctv fits a notification with 200 faulty devices with long names', async () => {
     const site = await createSite(server, { name: LONG_NAME });
-    await changeSite(server.context, site.id, pairTroubledDevices);
+    await changeSite(server.context, site.id, pairFaultyDevices);
     const phone = await connectSocket(server, site.admin);
 
     await server.advanceTime(15 * MINUTE_MS);
@@ -119,7 +119,7 @@ test('site:cctv fits a notification with 200 troubled devices with long names', 
 });
 
 test('supervision runs no query when it has no command or alert to send', async (testContext) => {
-    const fixture = await createScheduledSite(server);
+    const fixture = await createSiteInArmedHours(server);
     await runCctvCommand(server, fixture, 'disarm');
 
     const queryCount = await changeSite(server.context, fixture.site.id, async (transaction) => {

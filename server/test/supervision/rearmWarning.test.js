@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { MINUTE_MS } from '../../src/time.js';
 import { addMember } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
-import { createRearmingSite, pairGate, runCctvCommand } from './fixtures.js';
+import { createRearmingSite, pairGate, runCctvCommand } from './supervisionFixtures.js';
 
 const WARNING_DELAY_MS = 25 * MINUTE_MS;
 

@@ -9,7 +9,7 @@ import {
     readAlertTypes,
     readProblemMessages,
     runCctvCommand,
-} from './fixtures.js';
+} from './supervisionFixtures.js';
 
 const server = useTestServer();
 

@@ -8,7 +8,7 @@ import {
 import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { createSite, pairDevice, readDevice } from '../support/fixtures.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
-import { createSiteWithRecorder, sendHeartbeat } from './fixtures.js';
+import { createSiteWithRecorder, sendHeartbeat } from './supervisionFixtures.js';
 
 const server = useTestServer();
 

@@ -12,3 +12,10 @@ export function appendEvents(server, site, eventCount = 1) {
         return transaction.events;
     });
 }
+
+/** Messages arrive in commit order, so `phone` then has all earlier messages too. */
+export async function appendAndReceiveEvent(phone, site) {
+    const [event] = await appendEvents(server, site);
+    await phone.waitForPayload('event:new', ({ id }) => id === event.id);
+}
+

@@ -76,6 +76,13 @@ export async function pairDevice(server, site, { type, state, ...input }) {
     return { ...device, path: `${site.path}/devices/${device.id}` };
 }
 
+/** Returns a site and its closed padlock, which is named Gate. */
+export async function createSiteWithLock(server) {
+    const site = await createSite(server);
+    const lock = await pairDevice(server, site, { type: 'padlock', name: 'Gate', state: 'closed' });
+    return { site, lock };
+}
+
 export async function readSite(site) {
     return (await site.admin.get(site.path)).body;
 }

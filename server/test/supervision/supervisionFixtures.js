@@ -27,7 +27,7 @@ export function runOccurrence(server, site, action) {
 }
 
 /** Returns a site that its schedule armed at the current time. */
-export async function createScheduledSite(server) {
+export async function createSiteInArmedHours(server) {
     const { site, recorder } = await createSiteWithRecorder(server, 'disarmed');
     await runOccurrence(server, site, 'arm');
     await server.deviceNetwork.confirmLastCommand(recorder);
@@ -35,7 +35,7 @@ export async function createScheduledSite(server) {
 }
 
 export async function createRearmingSite(server, rearmDelayMinutes = 30) {
-    const fixture = await createScheduledSite(server);
+    const fixture = await createSiteInArmedHours(server);
     await fixture.site.admin.patch(fixture.site.path, { rearmDelayMinutes });
     return fixture;
 }
