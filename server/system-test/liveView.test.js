@@ -51,8 +51,7 @@ function assertHasNoPassword(texts, password) {
     assert.ok(!text.includes(password) && !text.includes(encodeURIComponent(password)));
 }
 
-const waitForRelayExit = () =>
-    waitUntil(() => listChildCommands(instance.pid).length === 0);
+const waitForRelayExit = () => waitUntil(() => listChildCommands(instance.pid).length === 0);
 
 for (const [username, password] of Object.entries(PASSWORD_BY_USERNAME)) {
     test(`the password ${password} authenticates, and is in no response, log or process list`, async () => {

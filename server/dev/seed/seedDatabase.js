@@ -16,7 +16,16 @@ import { seedSchedules } from './steps/seedSchedules.js';
 
 // Each takes `context`, `users` by login key, and `sites` by name. A site is `{ id, name, devices }`,
 // with `devices` by name.
-const STEPS = [seedHistory, seedSchedules, seedRules, seedCamera, seedAccessCodes, seedInvitation, seedAlerts, seedProblem];
+const STEPS = [
+    seedHistory,
+    seedSchedules,
+    seedRules,
+    seedCamera,
+    seedAccessCodes,
+    seedInvitation,
+    seedAlerts,
+    seedProblem,
+];
 
 // Seeding ends before any device connects, so there is no recipient for a command.
 const DISCARDING_PUBLISHER = { publishCommand() {}, isConnected: () => true };
@@ -33,8 +42,9 @@ async function seedUsers(context) {
 async function insertSampleData(context) {
     const users = await seedUsers(context);
     const siteList = [];
-    for (const sampleSite of SAMPLE_SITES)
+    for (const sampleSite of SAMPLE_SITES) {
         siteList.push(await seedSite(context, users, sampleSite));
+    }
     const sites = keyBy(siteList, 'name');
 
     for (const runStep of STEPS) await runStep({ context, users, sites });

@@ -40,8 +40,9 @@ export default async function registerCommandRoutes(app) {
         async handler(request, reply) {
             const commands = await request.changeSite((transaction, { cause }) => {
                 const recorders = transaction.devices.filter(isRecorder);
-                if (recorders.length === 0)
+                if (recorders.length === 0) {
                     throw createConflictError('This site has no CCTV paired.');
+                }
                 return sendManualCommands(transaction, recorders, { input: request.body, cause });
             });
             return reply.code(201).send({ items: commands });

@@ -35,8 +35,9 @@ export function requestState(transaction, device) {
 function getAutomaticArm(device, { action, cause, now }) {
     if (action !== 'arm') return null;
     // An earlier failure stays a problem until the recorder confirms the member's own attempt.
-    if (cause.source === 'manual')
+    if (cause.source === 'manual') {
         return device.automaticArm?.hasFailed ? device.automaticArm : null;
+    }
     return { cause, requestedAt: now, attemptedAt: now, attemptCount: 1, hasFailed: false };
 }
 

@@ -1,4 +1,3 @@
-import { queryRows } from '../database/query.js';
 import { changeSelectedSites } from '../sites/changeEachSite.js';
 import { requestState } from './sendCommand.js';
 import { settleCommand } from './settleCommand.js';
@@ -13,6 +12,7 @@ function timeOutSiteCommands(transaction) {
 }
 
 export function timeOutCommands(context) {
-    const text = "SELECT DISTINCT site_id FROM commands WHERE status = 'sent' AND deadline_at <= $1";
+    const text =
+        "SELECT DISTINCT site_id FROM commands WHERE status = 'sent' AND deadline_at <= $1";
     return changeSelectedSites(context, { text, values: [context.getNow()] }, timeOutSiteCommands);
 }

@@ -73,7 +73,8 @@ export async function createInvitation(transaction, input, caller) {
 /** Renews the invitation, which then depends on the permissions of `caller`. */
 export async function resendInvitation(transaction, invitationId, caller) {
     const invitation = await getInvitation(transaction, invitationId);
-    if (invitation.status === 'expired')
+    if (invitation.status === 'expired') {
         await assertCanAddInvitation(transaction, invitation.email);
+    }
     return sendInvitation(transaction, invitation, caller);
 }

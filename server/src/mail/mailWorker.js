@@ -41,7 +41,9 @@ export function startMailWorker(context) {
 
     async function runUntilStopped() {
         while (!controller.signal.aborted) {
-            await runWorker().catch((error) => context.logger.warn({ err: error }, 'Mail worker failed'));
+            await runWorker().catch((error) =>
+                context.logger.warn({ err: error }, 'Mail worker failed'),
+            );
             await Promise.race([delay(RESTART_DELAY_MS, null, { ref: false }), stopRequest]);
         }
     }

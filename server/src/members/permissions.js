@@ -43,7 +43,6 @@ export function assertCanCommandDevice(membership, device) {
     if (!membership.lockIds.includes(device.id)) assertPermission(membership, 'canOperateAllLocks');
 }
 
-
 function getManagingPermissionName(level) {
     return level === 'admin' ? 'canManageAdmins' : 'canManageMembers';
 }
@@ -56,4 +55,3 @@ export function canManageLevel(membership, level) {
 export function assertCanManageLevel(membership, level) {
     assertPermission(membership, getManagingPermissionName(level));
 }
-

@@ -6,5 +6,4 @@ export default fastifyPlugin(async function registerJsonParser(app) {
     app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
         body === '' ? done(null, undefined) : parseJson(request, body, done),
     );
-
 });

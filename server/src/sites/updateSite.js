@@ -14,5 +14,6 @@ export async function updateSite(transaction, changes, { membership, cause }) {
 
     const previousTimeZone = site.timeZone;
     site.timeZone = resolveTimeZone(changes.timeZone ?? previousTimeZone);
-    if (site.timeZone !== previousTimeZone) await resetSchedule(transaction, previousTimeZone, cause);
+    if (site.timeZone !== previousTimeZone)
+        await resetSchedule(transaction, previousTimeZone, cause);
 }

@@ -10,8 +10,9 @@ const MAX_DELAY_MS = rearmDelayMinutesSchema.maximum * MINUTE_MS;
 
 export function extendRearm(transaction, cause) {
     const { site, now } = transaction;
-    if (!getEffectiveRearmAt(site))
+    if (!getEffectiveRearmAt(site)) {
         throw createConflictError('This site is not waiting to re-arm.');
+    }
     const rearmAt = addMilliseconds(site.rearmAt, EXTENSION_MS);
     if (rearmAt - now > MAX_DELAY_MS) {
         throw createConflictError('Re-arming cannot be put off by more than 8 hours.');

@@ -4,7 +4,11 @@ import { sendCommand } from '../commands/sendCommand.js';
 import { createCause } from '../events/causes.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
 import { formatSiteTime } from './problemText.js';
-import { getEffectiveRearmAt, isDisarmedInArmedHours, isScheduleOverdue } from './recorderStates.js';
+import {
+    getEffectiveRearmAt,
+    isDisarmedInArmedHours,
+    isScheduleOverdue,
+} from './recorderStates.js';
 
 const WARNING_PERIOD_MS = 5 * MINUTE_MS;
 const REARM_CAUSE = createCause('schedule', { isRearm: true });
@@ -50,4 +54,3 @@ export async function rearmSite(transaction) {
     if (warningAt <= now && !site.isRearmWarningSent) await warnVisitors(transaction, recorders);
     return [site.isRearmWarningSent ? site.rearmAt : warningAt];
 }
-

@@ -10,8 +10,9 @@ const isUnconfirmed = ({ automaticArm, pendingCommand }) =>
 
 /** Attempts are one timeout apart, so that a short broker outage does not use up all three. */
 function getRetryAt(device) {
-    if (!isUnconfirmed(device) || device.automaticArm.attemptCount >= MAX_ATTEMPT_COUNT)
+    if (!isUnconfirmed(device) || device.automaticArm.attemptCount >= MAX_ATTEMPT_COUNT) {
         return null;
+    }
     return addMilliseconds(new Date(device.automaticArm.attemptedAt), COMMAND_TIMEOUT_MS);
 }
 

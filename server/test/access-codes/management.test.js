@@ -72,9 +72,6 @@ test('revoking a code twice records one event', async () => {
     assert.equal((await readEvents(site, 'accessCodeRevoked')).length, 1);
 });
 
-
-
-
 test('deleting a lock deletes its codes', async () => {
     const { site, lock, generateCode, listCodes } = await createLockedSite(server);
     await generateCode();

@@ -91,6 +91,3 @@ test('an acknowledgement covers earlier repeats and no later one', async () => {
     const { items, unacknowledgedCount } = await readAlertList(site.admin);
     assert.deepEqual([unacknowledgedCount, items[0].id], [1, laterAlert.id]);
 });
-
-
-

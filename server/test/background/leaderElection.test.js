@@ -52,5 +52,3 @@ test('a leader stops its work during a database outage, and resumes afterwards',
     await waitUntil(() => log.length === 3);
     assert.deepEqual(log, ['leader started', 'leader stopped', 'leader started']);
 });
-
-

@@ -3,12 +3,12 @@ import { test } from 'node:test';
 import { once } from 'lodash-es';
 import { startBroker } from '../../dev/broker.js';
 import { addMilliseconds } from '../../src/time.js';
+import { connectDeviceNetwork } from '../support/deviceNetwork.js';
 import { createClient, createSiteWithLock, readDevice } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = useTestServer();
-
 
 /** Returns an array that receives each `open` or `close` packet that the broker accepts. */
 function recordLockCommands() {
@@ -27,12 +27,14 @@ async function startBrokerOutage() {
     const end = once(async () => {
         server.broker = await startBroker({ port });
         const packets = recordLockCommands();
-        await waitUntil(isConnected);
+        server.deviceNetwork = await connectDeviceNetwork(server);
+        await waitUntil(() => isConnected() && server.consumer.isSubscribed());
         return packets;
     });
     server.cleanupCallbacks.push(end);
+    await server.deviceNetwork.stop();
     await server.broker.stop();
-    await waitUntil(() => !isConnected());
+    await waitUntil(() => !isConnected() && !server.consumer.isSubscribed());
     return { end };
 }
 

@@ -155,6 +155,3 @@ test('a scheduled command supersedes a pending one', async () => {
     assert.equal(await readCommandStatus(commandId), 'failed');
     assert.equal((await readSite(site)).cctvState, 'disarming');
 });
-
-
-

@@ -44,7 +44,10 @@ for (const [loginKey, expectedNames] of Object.entries({
 test('signing in with an invited address accepts the invitation', async () => {
     const sites = await readItems('sam.reid@example.com', '/sites');
 
-    assert.deepEqual(sites.map(({ name }) => name), ['Yard A']);
+    assert.deepEqual(
+        sites.map(({ name }) => name),
+        ['Yard A'],
+    );
 });
 
 test('the last change in the history of each device is its current state', async () => {

@@ -45,7 +45,8 @@ test('a repeated command is ignored', async (testContext) => {
 });
 
 test('a silent device does not answer', async (testContext) => {
-    const { simulator, sendCommand, runCommand, getBodies } = await startSimulatorFixture(testContext);
+    const { simulator, sendCommand, runCommand, getBodies } =
+        await startSimulatorFixture(testContext);
     simulator.setMode('PL-1', 'silent');
 
     await sendCommand('PL-1', { action: 'open' });

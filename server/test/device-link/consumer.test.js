@@ -2,12 +2,17 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { holdSiteLock, startDatabaseOutage } from '../support/databaseFaults.js';
-import { createSite, createSiteWithLock, pairDevice, readDevice, readEvents } from '../support/fixtures.js';
+import {
+    createSite,
+    createSiteWithLock,
+    pairDevice,
+    readDevice,
+    readEvents,
+} from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = useTestServer();
-
 
 const hasLogLine = (text) => server.logLines.some((line) => line.includes(text));
 

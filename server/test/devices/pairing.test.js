@@ -109,7 +109,3 @@ test('a device can be renamed', async () => {
 
     assert.equal((await readDevice(site, device)).name, 'Side gate');
 });
-
-
-
-

@@ -2,11 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addMilliseconds, HOUR_MS } from '../../src/time.js';
-import { createSite, createSiteWithLock, pairDevice, readDevice, readEvents } from '../support/fixtures.js';
+import {
+    createSite,
+    createSiteWithLock,
+    pairDevice,
+    readDevice,
+    readEvents,
+} from '../support/fixtures.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
-
 
 async function readReportedStates(site) {
     return (await readEvents(site, 'stateChanged')).map(({ details }) => details.state).reverse();

@@ -92,5 +92,3 @@ test('a database outage neither signs the user out nor shows its cause', async (
         },
     });
 });
-
-

@@ -94,4 +94,3 @@ test("the list counts a member's active codes and leaves out expired ones", asyn
 
     assert.deepEqual(counts, [0, 1]);
 });
-

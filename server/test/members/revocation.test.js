@@ -13,7 +13,6 @@ async function countActiveCodes() {
     return rowCount;
 }
 
-
 const LOSSES_OF_PERMISSION = {
     removal: (site, member) => site.admin.delete(member.path),
     'demotion to user': (site, member) => site.admin.patch(member.path, { level: 'user' }),

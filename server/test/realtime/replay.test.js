@@ -46,7 +46,6 @@ test('300 missed events are replayed in order, and none of a site left meanwhile
     assert.deepEqual(map(phone.getPayloads('event:new'), 'id'), map(events, 'id'));
 });
 
-
 test('500 missed events are replayed', async () => {
     const site = await createSite(server);
     await appendEvents(server, site, MAX_REPLAYED_EVENTS_PER_SITE);
@@ -61,7 +60,7 @@ test('501 missed events ask for a reload, and live events continue', async () =>
     await appendEvents(server, site, MAX_REPLAYED_EVENTS_PER_SITE + 1);
 
     const phone = await connectSocket(server, site.admin, { [site.id]: null });
-    await appendAndReceiveEvent(phone, site);
+    await appendAndReceiveEvent(server, phone, site);
 
     assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [[502], true]);
 });
@@ -92,7 +91,7 @@ test('a notification that arrives after its event was replayed is not delivered'
         { room: getSiteRoom(site.id), name: 'event:new', payload: event },
     ]);
 
-    await appendAndReceiveEvent(phone, site);
+    await appendAndReceiveEvent(server, phone, site);
     assert.deepEqual(getSequenceNumbers(phone), [1, 2]);
 });
 
@@ -119,7 +118,7 @@ test('each event arrives once and in order while writers run during the handshak
                     for (const batchSize of batchSizes) await appendEvents(server, site, batchSize);
                 }),
             ]);
-            await appendAndReceiveEvent(phone, site);
+            await appendAndReceiveEvent(server, phone, site);
 
             const eventCount = seenCount + missedCount + sum(writers.flat()) + 1;
             assert.deepEqual(getSequenceNumbers(phone), range(seenCount + 1, eventCount + 1));

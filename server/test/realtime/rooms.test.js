@@ -51,7 +51,7 @@ test('nothing arrives from the site of another member', async () => {
 
     await pairDevice(server, otherSite, { type: 'padlock', state: 'open' });
 
-    await appendAndReceiveEvent(phone, site);
+    await appendAndReceiveEvent(server, phone, site);
     assert.ok(!JSON.stringify(phone.messages).includes(otherSite.id));
 });
 
@@ -64,7 +64,6 @@ test('an open socket joins the room of a site that its user creates', async () =
 
     assert.equal((await phone.waitForPayload('event:new')).siteId, newSite.id);
 });
-
 
 test('a push gateway gets alerts and nothing else, from a new site too', async () => {
     const { admin } = await createSite(server);

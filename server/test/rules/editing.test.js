@@ -126,4 +126,3 @@ for (const deviceKey of ['padlock', 'recorder']) {
         assert.deepEqual(await readRules(site), []);
     });
 }
-

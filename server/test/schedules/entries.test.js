@@ -121,5 +121,3 @@ test('the feed says who changed an entry, and to what', async () => {
     const [{ actorName, details }] = await readEvents(site, 'scheduleEntryChanged');
     assert.deepEqual([actorName, details], ['Test Admin', { ...MONDAY_ARM, time: '19:30' }]);
 });
-
-

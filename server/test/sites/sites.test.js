@@ -118,7 +118,6 @@ test('a demotion that commits while an edit waits refuses the edit', async () =>
     assert.equal((await edit).status, 403);
 });
 
-
 test('a deleted site is gone', async () => {
     const site = await createSite(server);
 
@@ -135,4 +134,3 @@ test('deleting a site frees its serials', async () => {
     const device = await pairDevice(server, await createSite(server), { type: 'cctv', serial });
     assert.equal(device.state, 'unknown');
 });
-

@@ -111,4 +111,3 @@ test('a disarmed recorder that is paired in armed hours is a problem', async () 
 
     assert.deepEqual(await readProblemMessages(site), ['Should have been armed since 12:00']);
 });
-

@@ -23,8 +23,9 @@ async function startScheduledArm() {
 }
 
 async function advanceTimeouts(timeoutCount) {
-    for (let index = 0; index < timeoutCount; index += 1)
+    for (let index = 0; index < timeoutCount; index += 1) {
         await server.advanceTime(COMMAND_TIMEOUT_MS);
+    }
 }
 
 test('a scheduled arm that meets a silent recorder is sent three times, as new commands', async () => {

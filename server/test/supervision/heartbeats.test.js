@@ -2,12 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMilliseconds, MINUTE_MS } from '../../src/time.js';
 import { holdSiteLock } from '../support/databaseFaults.js';
-import { createSite, createSiteWithLock, pairDevice, readDevice, readSite } from '../support/fixtures.js';
+import {
+    createSite,
+    createSiteWithLock,
+    pairDevice,
+    readDevice,
+    readSite,
+} from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import { readAlertTypes, readProblemMessages, sendHeartbeat } from './supervisionFixtures.js';
 
 const server = useTestServer();
-
 
 async function sendClockOffsets(device, offsetsMs) {
     for (const offsetMs of offsetsMs) {

@@ -71,7 +71,6 @@ test('an extension without a running timer is refused', async () => {
     assert.equal((await extendRearm(site)).status, 409);
 });
 
-
 test('a running timer replaces the alert after 60 minutes', async () => {
     const { site } = await startVisit(120);
 

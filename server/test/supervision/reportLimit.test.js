@@ -11,7 +11,12 @@ import {
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { createSite, readDevice } from '../support/fixtures.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
-import { countStateRequests, pairGate, readAlertTypes, readProblemMessages } from './supervisionFixtures.js';
+import {
+    countStateRequests,
+    pairGate,
+    readAlertTypes,
+    readProblemMessages,
+} from './supervisionFixtures.js';
 
 const server = useTestServer();
 

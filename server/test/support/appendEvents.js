@@ -14,8 +14,7 @@ export function appendEvents(server, site, eventCount = 1) {
 }
 
 /** Messages arrive in commit order, so `phone` then has all earlier messages too. */
-export async function appendAndReceiveEvent(phone, site) {
+export async function appendAndReceiveEvent(server, phone, site) {
     const [event] = await appendEvents(server, site);
     await phone.waitForPayload('event:new', ({ id }) => id === event.id);
 }
-

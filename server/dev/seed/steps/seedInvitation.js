@@ -15,4 +15,3 @@ export function seedInvitation({ context, users, sites }) {
         }),
     );
 }
-

@@ -49,8 +49,9 @@ function createField(control, { label, property }) {
     return {
         element: createElement('label', {}, label, control),
         update(device) {
-            if (document.activeElement !== control)
+            if (document.activeElement !== control) {
                 control.value = JSON.stringify(device[property]);
+            }
         },
     };
 }
@@ -79,8 +80,9 @@ export function createFaultControls({ serial, type, battery }, { isLock }) {
     if (battery !== null) fields.push(createBatteryField(serial));
 
     const buttons = [createButton('Report burst', () => postAction('report-burst', { serial }))];
-    if (type === 'cctv')
+    if (type === 'cctv') {
         buttons.push(createButton('Restart', () => postAction('restart', { serial })));
+    }
     if (isLock) {
         buttons.push(
             createButton('Force open', () => postAction('fault', { serial, faultType: 'forced' })),
