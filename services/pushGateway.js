@@ -28,8 +28,7 @@ export function createPushGateway(apiUrl, localNotifications) {
     return {
         async register(token) {
             connection?.close();
-            // Without `lastEventIds` the server replays nothing.
-            connection = connectSocket(apiUrl, () => ({ token }));
+            connection = connectSocket(apiUrl, () => ({ token, isAlertsOnly: true }));
             connection.socket.on('alert:push', handlePush);
             return { isPermissionGranted: await localNotifications.requestPermission() };
         },
