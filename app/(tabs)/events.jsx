@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import EventFilters from '../../components/Events/EventFilters';
 import EventList from '../../components/Events/EventList';
+import EventsHeader from '../../components/Events/EventsHeader';
 import Screen from '../../components/Screen';
-import TabHeader from '../../components/TabHeader';
 import { getFeedKey } from '../../store/feed/slice';
 import { selectSite } from '../../store/sites/slice';
 
@@ -15,7 +15,7 @@ export default function EventsScreen() {
     const filter = isSiteAccessible ? chosenFilter : {};
 
     return (
-        <Screen header={<TabHeader title="Events" />}>
+        <Screen header={<EventsHeader />}>
             <EventFilters filter={filter} onChange={setChosenFilter} />
             <EventList key={getFeedKey(filter)} filter={filter} hasTabBar />
         </Screen>

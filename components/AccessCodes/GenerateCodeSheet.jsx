@@ -1,34 +1,25 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useSiteDevices } from '../../hooks/useSiteDevices';
-import { reconnectRequested, selectIsOffline } from '../../store/connection/slice';
-import { selectAreDevicesLoaded, selectDeviceLoadStatus } from '../../store/devices/slice';
+import { selectAreDevicesLoaded } from '../../store/devices/slice';
 import { isLock } from '../../utils/devices';
 import { joinParts } from '../../utils/text';
 import { formatTimeZone } from '../../utils/time';
-import ErrorState from '../ErrorState';
+import DevicePlaceholder from '../Devices/DevicePlaceholder';
 import Sheet from '../Sheet';
-import Skeleton from '../Skeleton';
+import EmptyLocks from './EmptyLocks';
 import GenerateCodeForm from './GenerateCodeForm';
 import GeneratedCodeSheet from './GeneratedCodeSheet';
-import NoLocksState from './NoLocksState';
 
 function GeneratorContent({ site, onGenerated, onClose }) {
-    const dispatch = useDispatch();
     const locks = useSiteDevices(site.id, isLock);
     const isLoaded = useSelector((state) => selectAreDevicesLoaded(state, site.id));
-    const hasFailed = useSelector(
-        (state) => selectIsOffline(state) || selectDeviceLoadStatus(state, site.id) === 'failed',
-    );
 
     if (locks.length > 0) {
         return <GenerateCodeForm site={site} locks={locks} onGenerated={onGenerated} />;
     }
-    if (isLoaded) return <NoLocksState site={site} onClose={onClose} />;
-    if (hasFailed) {
-        return <ErrorState subject="the locks" onRetry={() => dispatch(reconnectRequested())} />;
-    }
-    return <Skeleton />;
+    if (isLoaded) return <EmptyLocks site={site} onClose={onClose} />;
+    return <DevicePlaceholder siteId={site.id} subject="the locks" />;
 }
 
 /** The new code gets a sheet of its own, so it appears even if this one closed during the request. */

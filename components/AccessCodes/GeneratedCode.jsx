@@ -37,6 +37,10 @@ export default function GeneratedCode({ site, accessCode, onExport }) {
         onExport();
     }
 
+    const handleCopy = () => setStringAsync(code).then(handleCopied, handleError);
+    const handleShare = () =>
+        shareText(formatShareText(accessCode, site, now)).then(onExport, handleError);
+
     return (
         <>
             <Card style={styles.card}>
@@ -58,27 +62,17 @@ export default function GeneratedCode({ site, accessCode, onExport }) {
                 </AppText>
             </Card>
             <InlineMessage icon="eye-off">
-                You won&apos;t see this code again after closing.
+                You won’t see this code again after closing.
             </InlineMessage>
             <View style={styles.buttons}>
                 <Button
                     label={isCopied ? 'Copied' : 'Copy'}
                     icon={isCopied ? 'check' : 'copy'}
                     variant="secondary"
-                    onPress={() => setStringAsync(code).then(handleCopied, handleError)}
+                    onPress={handleCopy}
                     style={styles.button}
                 />
-                <Button
-                    label="Share"
-                    icon="share"
-                    onPress={() =>
-                        shareText(formatShareText(accessCode, site, now)).then(
-                            onExport,
-                            handleError,
-                        )
-                    }
-                    style={styles.button}
-                />
+                <Button label="Share" icon="share" onPress={handleShare} style={styles.button} />
             </View>
         </>
     );

@@ -19,7 +19,7 @@ export default function GeneratedCodeSheet({ site, accessCode, onClose }) {
             <Sheet
                 visible={accessCode.code !== null}
                 title="Your code is ready"
-                subtitle={joinParts(accessCode.label, accessCode.lockName)}
+                subtitle={joinParts(accessCode.lockName, accessCode.label)}
                 onClose={isExported ? onClose : () => setIsConfirming(true)}
             >
                 <GeneratedCode

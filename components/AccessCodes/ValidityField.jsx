@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useServices } from '../../hooks/useServices';
 import { formatPeriodBoundary, movePeriodStart, VALIDITY_PRESETS } from '../../utils/accessCodes';
 import ChipGroup from '../ChipGroup';
+import DateTimeField from '../DateTimeField';
 import FieldError from '../FieldError';
-import PickerField from '../PickerField';
 import SectionLabel from '../SectionLabel';
 
 const PRESET_OPTIONS = Object.entries(VALIDITY_PRESETS).map(([value, { label }]) => ({
@@ -16,27 +14,15 @@ const PRESET_OPTIONS = Object.entries(VALIDITY_PRESETS).map(([value, { label }])
 // Omitted where it would wrap, since picking a time has the same effect.
 const CUSTOM_OPTION = { value: 'custom', label: 'Custom' };
 
-function BoundaryField({ label, value, timeZone, now, onChange, ...fieldProps }) {
-    const { DateTimePicker } = useServices();
-    const [isPicking, setIsPicking] = useState(false);
+function BoundaryField({ value, timeZone, now, ...fieldProps }) {
     return (
-        <>
-            <PickerField
-                label={label}
-                valueText={formatPeriodBoundary(value, timeZone, now)}
-                onPress={() => setIsPicking(true)}
-                {...fieldProps}
-            />
-            <DateTimePicker
-                visible={isPicking}
-                title={label}
-                mode="datetime"
-                value={value}
-                timeZone={timeZone}
-                onChange={onChange}
-                onClose={() => setIsPicking(false)}
-            />
-        </>
+        <DateTimeField
+            mode="datetime"
+            value={value}
+            valueText={formatPeriodBoundary(value, timeZone, now)}
+            timeZone={timeZone}
+            {...fieldProps}
+        />
     );
 }
 

@@ -1,18 +1,14 @@
-import { SectionList } from 'react-native';
-import { useListPadding } from '../../hooks/useListPadding';
 import { useNow } from '../../hooks/useNow';
 import { useListAlertsQuery } from '../../store/alerts/endpoints';
 import { formatCount } from '../../utils/text';
 import EmptyState from '../EmptyState';
 import InlineMessage from '../InlineMessage';
-import ListSectionLabel from '../ListSectionLabel';
-import PullToRefresh from '../PullToRefresh';
-import QueryContent from '../QueryContent';
+import QueryList from '../QueryList';
 import AlertCard from './AlertCard';
 
 function createSections({ items, unacknowledgedCount }) {
     const unacknowledgedAlerts = items.filter((alert) => !alert.acknowledgedAt);
-    const sections = [
+    return [
         {
             key: 'unacknowledged',
             title: `${unacknowledgedCount} not acknowledged`,
@@ -25,7 +21,6 @@ function createSections({ items, unacknowledgedCount }) {
             data: items.filter((alert) => alert.acknowledgedAt),
         },
     ];
-    return sections.filter(({ data }) => data.length > 0);
 }
 
 function renderSectionFooter({ section: { omittedCount } }) {
@@ -38,33 +33,22 @@ function renderSectionFooter({ section: { omittedCount } }) {
 
 export default function AlertList() {
     const query = useListAlertsQuery();
-    const padding = useListPadding();
     const now = useNow();
-    const sections = query.data ? createSections(query.data) : [];
 
     return (
-        <SectionList
-            sections={sections}
+        <QueryList
+            query={query}
+            subject="the alerts"
+            skeletonItemHeight={124}
+            sections={query.currentData ? createSections(query.currentData) : []}
             renderItem={({ item }) => <AlertCard alert={item} now={now} />}
-            renderSectionHeader={({ section }) => (
-                <ListSectionLabel isFirst={section.key === sections[0].key}>
-                    {section.title}
-                </ListSectionLabel>
-            )}
             renderSectionFooter={renderSectionFooter}
-            stickySectionHeadersEnabled={false}
-            contentContainerStyle={padding}
-            refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-            ListEmptyComponent={
-                <QueryContent query={query} subject="the alerts" skeletonItemHeight={124}>
-                    {() => (
-                        <EmptyState
-                            icon="bell-check-outline"
-                            title="No alerts"
-                            message="Floods, important openings and device trouble on your sites appear here."
-                        />
-                    )}
-                </QueryContent>
+            emptyState={
+                <EmptyState
+                    icon="bell-check-outline"
+                    title="No alerts"
+                    message="Floods, important openings and device trouble on your sites appear here."
+                />
             }
         />
     );

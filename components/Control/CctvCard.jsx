@@ -3,19 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
-import { RADII } from '../../constants/layout';
+import { CARD_PADDING, RADII } from '../../constants/layout';
 import { useColorFade } from '../../hooks/useColorFade';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectRequestedAction } from '../../store/commands/slice';
 import { addAlpha } from '../../utils/colors';
 import { getCctvAppearance } from '../../utils/devices';
 import AppText from '../AppText';
-import NextEventRow from '../Schedule/NextEventRow';
+import NextEventLines from '../Schedule/NextEventLines';
 import StateRing from '../StateRing';
 import CctvButtons from './CctvButtons';
 import CctvCaption from './CctvCaption';
 import OpenEntrances from './OpenEntrances';
-import RearmRow from './RearmRow';
+import RearmLine from './RearmLine';
 
 const TRANSITIONAL_STATE_BY_ACTION = { arm: 'arming', disarm: 'disarming' };
 // A longer state label does not fit beside the ring at headline size.
@@ -59,8 +59,10 @@ export default function CctvCard({ site: reportedSite }) {
             </View>
             <OpenEntrances site={site} />
             {site.permissions.canArm && site.cctvCount > 0 && <CctvButtons site={site} />}
-            {site.rearmAt && <RearmRow site={site} />}
-            <NextEventRow site={site} />
+            <View style={styles.scheduleLines}>
+                {site.rearmAt && <RearmLine site={site} />}
+                <NextEventLines site={site} />
+            </View>
         </Animated.View>
     );
 }
@@ -68,7 +70,7 @@ export default function CctvCard({ site: reportedSite }) {
 const styles = StyleSheet.create({
     card: {
         gap: 14,
-        padding: 16,
+        padding: CARD_PADDING,
         borderRadius: RADII.sheet,
         borderWidth: 1,
         backgroundColor: COLORS.card,
@@ -76,4 +78,6 @@ const styles = StyleSheet.create({
     },
     stateRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     stateText: { flex: 1 },
+    // The touch targets overlap the card's own spacing.
+    scheduleLines: { marginVertical: -9 },
 });

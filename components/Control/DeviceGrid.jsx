@@ -3,36 +3,60 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { GAP } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectSiteDevices } from '../../store/devices/slice';
+import { selectSite } from '../../store/sites/slice';
+import { canCommandDevice } from '../../utils/devices';
 import SectionLabel from '../SectionLabel';
 import DeviceTile from './DeviceTile';
 
-/** A titled grid of the site's devices that pass `isIncluded`. Each tile reads its own device. */
-export default function DeviceGrid({ siteId, title, isIncluded }) {
-    const columnCount = useIsCompact() ? 1 : 2;
-    const deviceIds = useSelector(
-        (state) =>
-            selectSiteDevices(state, siteId)
-                .filter(isIncluded)
-                .map(({ id }) => id),
-        shallowEqual,
+function useDeviceIds({ siteId, isIncluded, isCommandable }) {
+    return useSelector((state) => {
+        const site = selectSite(state, siteId);
+        if (!site) return [];
+        return selectSiteDevices(state, siteId)
+            .filter(isIncluded)
+            .filter((device) => canCommandDevice(site.permissions, device) === isCommandable)
+            .map(({ id }) => id);
+    }, shallowEqual);
+}
+
+/** A tile without a neighbour fills its row. */
+function TileRows({ siteId, deviceIds }) {
+    const isCompact = useIsCompact();
+    return (
+        <View style={styles.rows}>
+            {deviceIds.map((deviceId) => (
+                <View key={deviceId} style={[styles.cell, isCompact && styles.compactCell]}>
+                    <DeviceTile siteId={siteId} deviceId={deviceId} />
+                </View>
+            ))}
+        </View>
     );
-    if (deviceIds.length === 0) return null;
+}
+
+/**
+ * A titled grid of the site's devices that pass `isIncluded`. Tiles with a control are taller, so
+ * they come first, in rows of their own.
+ */
+export default function DeviceGrid({ siteId, title, isIncluded }) {
+    const commandableIds = useDeviceIds({ siteId, isIncluded, isCommandable: true });
+    const readOnlyIds = useDeviceIds({ siteId, isIncluded, isCommandable: false });
+    if (commandableIds.length + readOnlyIds.length === 0) return null;
 
     return (
         <View>
             <SectionLabel>{title}</SectionLabel>
             <View style={styles.grid}>
-                {deviceIds.map((deviceId) => (
-                    <View key={deviceId} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-                        <DeviceTile siteId={siteId} deviceId={deviceId} />
-                    </View>
-                ))}
+                <TileRows siteId={siteId} deviceIds={commandableIds} />
+                <TileRows siteId={siteId} deviceIds={readOnlyIds} />
             </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
-    cell: { padding: GAP / 2 },
+    grid: { margin: -GAP / 2 },
+    rows: { flexDirection: 'row', flexWrap: 'wrap' },
+    // Under a half, so that pixel rounding cannot wrap the second tile.
+    cell: { width: '49%', flexGrow: 1, padding: GAP / 2 },
+    compactCell: { width: '100%' },
 });

@@ -1,59 +1,35 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { SECTION_GAP } from '../../constants/layout';
-import { reconnectRequested, selectIsOffline } from '../../store/connection/slice';
 import {
     selectAreDevicesLoaded,
     selectDeviceLoadStatus,
     selectSiteDevices,
 } from '../../store/devices/slice';
 import { isLock, isOutput, isRecorder, isSensor } from '../../utils/devices';
-import Button from '../Button';
-import EmptyState from '../EmptyState';
-import ErrorState from '../ErrorState';
-import Skeleton from '../Skeleton';
+import DevicePlaceholder from '../Devices/DevicePlaceholder';
 import DeviceGrid from './DeviceGrid';
+import EmptyDevices from './EmptyDevices';
 
 function DeviceSections({ siteId, canPairDevices }) {
-    const dispatch = useDispatch();
-    const isOffline = useSelector(selectIsOffline);
     const hasFailed = useSelector((state) => selectDeviceLoadStatus(state, siteId) === 'failed');
     const isLoaded = useSelector((state) => selectAreDevicesLoaded(state, siteId));
     const hasDevices = useSelector((state) => selectSiteDevices(state, siteId).length > 0);
 
-    if (hasFailed || (isOffline && !isLoaded)) {
-        return <ErrorState subject="the devices" onRetry={() => dispatch(reconnectRequested())} />;
-    }
-    if (!isLoaded) {
+    if (hasFailed || !isLoaded) {
         return (
-            <View style={styles.skeleton}>
-                <Skeleton itemCount={2} itemHeight={120} />
+            <View style={styles.placeholder}>
+                <DevicePlaceholder
+                    siteId={siteId}
+                    subject="the devices"
+                    itemCount={2}
+                    itemHeight={120}
+                />
             </View>
         );
     }
-    if (!hasDevices) {
-        return (
-            <EmptyState
-                icon="link-variant"
-                title="Pair your first device"
-                message={
-                    canPairDevices
-                        ? 'Add a CCTV recorder, lock or sensor by its serial number.'
-                        : 'An admin can add a CCTV recorder, lock or sensor to this site.'
-                }
-            >
-                {canPairDevices && (
-                    <Button
-                        label="Pair device"
-                        icon="plus"
-                        onPress={() => router.push(`/sites/${siteId}/pair-device`)}
-                    />
-                )}
-            </EmptyState>
-        );
-    }
+    if (!hasDevices) return <EmptyDevices siteId={siteId} canPairDevices={canPairDevices} />;
     return (
         <>
             <DeviceGrid siteId={siteId} title="Locks" isIncluded={isLock} />
@@ -67,5 +43,5 @@ function DeviceSections({ siteId, canPairDevices }) {
 export default memo(DeviceSections);
 
 const styles = StyleSheet.create({
-    skeleton: { marginTop: SECTION_GAP },
+    placeholder: { marginTop: SECTION_GAP },
 });

@@ -1,37 +1,33 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLORS } from '../../constants/colors';
 import { GAP } from '../../constants/layout';
-import { useNow } from '../../hooks/useNow';
-import { getProblemAppearance } from '../../utils/problems';
-import { formatPastTime } from '../../utils/time';
-import AppText from '../AppText';
-import Notice from '../Notice';
-import ProblemRemedy from './ProblemRemedy';
+import CollapsedProblem from './CollapsedProblem';
+import ExpandedProblem from './ExpandedProblem';
 
+/** Expands one problem at a time, at first the most urgent, so that the locks stay in view. */
 export default function ProblemList({ site }) {
-    const now = useNow();
-    return site.problems.map((problem) => (
-        <View key={problem.kind} style={styles.problem}>
-            <Notice
-                title={problem.message}
-                message={problem.advice}
-                {...getProblemAppearance(problem.kind)}
-            >
-                <View style={styles.footer}>
-                    <AppText variant="caption" color={COLORS.secondaryText} style={styles.since}>
-                        {`Since ${formatPastTime(problem.since, site.timeZone, now)}`}
-                    </AppText>
-                    <ProblemRemedy site={site} problem={problem} style={styles.remedy} />
-                </View>
-            </Notice>
+    const { problems } = site;
+    const [chosenKind, setChosenKind] = useState(null);
+    if (problems.length === 0) return null;
+    const expandedProblem = problems.find(({ kind }) => kind === chosenKind) ?? problems[0];
+
+    return (
+        <View style={styles.list}>
+            {problems.map((problem) =>
+                problem === expandedProblem ? (
+                    <ExpandedProblem key={problem.kind} site={site} problem={problem} />
+                ) : (
+                    <CollapsedProblem
+                        key={problem.kind}
+                        problem={problem}
+                        onExpand={() => setChosenKind(problem.kind)}
+                    />
+                ),
+            )}
         </View>
-    ));
+    );
 }
 
 const styles = StyleSheet.create({
-    problem: { marginTop: GAP },
-    footer: { flexDirection: 'row', alignItems: 'center', gap: GAP, marginTop: 4 },
-    since: { flex: 1 },
-    // The touch target extends into the card's padding.
-    remedy: { marginVertical: -12 },
+    list: { gap: 6, marginTop: GAP },
 });

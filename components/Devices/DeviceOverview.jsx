@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../constants/layout';
 import { useGetDeviceQuery } from '../../store/devices/endpoints';
 import { getDeviceAppearance } from '../../utils/devices';
 import AppText from '../AppText';
@@ -10,6 +9,8 @@ import DeviceReadings from './DeviceReadings';
 
 // Heartbeats change the readings without a socket message.
 const READING_POLL_OPTIONS = { pollingInterval: 30_000, refetchOnMountOrArgChange: true };
+// A longer name is truncated in the header, so it is repeated in full.
+const MAX_HEADER_NAME_LENGTH = 18;
 
 export default function DeviceOverview({ site, device }) {
     useGetDeviceQuery({ siteId: site.id, deviceId: device.id }, READING_POLL_OPTIONS);
@@ -18,6 +19,11 @@ export default function DeviceOverview({ site, device }) {
     return (
         <View style={styles.overview}>
             <View style={styles.state}>
+                {device.name.length > MAX_HEADER_NAME_LENGTH && (
+                    <AppText variant="subtitle" isCentered style={styles.name}>
+                        {device.name}
+                    </AppText>
+                )}
                 <StateRing icon={icon} color={color} size={120} />
                 <AppText
                     variant={device.state === 'unknown' ? 'title' : 'headline'}
@@ -35,6 +41,7 @@ export default function DeviceOverview({ site, device }) {
 }
 
 const styles = StyleSheet.create({
-    overview: { gap: GAP + 2 },
+    overview: { gap: 12 },
     state: { alignItems: 'center', gap: 6, paddingBottom: 6 },
+    name: { marginBottom: 6 },
 });

@@ -58,6 +58,6 @@ export default function DeviceReadings({ device }) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 8 },
-    reading: { flex: 1, padding: 12, gap: 1 },
+    reading: { flexGrow: 1, flexShrink: 1, padding: 12, gap: 1 },
     icon: { marginBottom: 6 },
 });

@@ -10,8 +10,8 @@ import { NAME_RULES } from '../../utils/validation';
 import DeleteButton from '../DeleteButton';
 import Sheet from '../Sheet';
 import SubmitButton from '../SubmitButton';
-import TextField from '../TextField';
 import TextButton from '../TextButton';
+import TextField from '../TextField';
 import ImportanceToggle from './ImportanceToggle';
 
 function EditDeviceForm({ device, onClose }) {
@@ -19,12 +19,15 @@ function EditDeviceForm({ device, onClose }) {
     const [updateDevice] = useUpdateDeviceMutation();
     const [deleteDevice] = useDeleteDeviceMutation();
     const ids = { siteId: device.siteId, deviceId: device.id };
+
+    async function handleSubmit(values) {
+        await updateDevice({ ...ids, ...values }).unwrap();
+        onClose();
+    }
+
     const form = useApiForm({
         defaultValues: { name: device.name, isImportant: device.isImportant },
-        onSubmit: (values) =>
-            updateDevice({ ...ids, ...values })
-                .unwrap()
-                .then(onClose),
+        onSubmit: handleSubmit,
     });
     useSheetGuard(form.formState.isDirty);
 

@@ -3,8 +3,8 @@ import { selectAreDevicesLoaded } from '../../store/devices/slice';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';
 import ScrollContent from '../ScrollContent';
-import Skeleton from '../Skeleton';
 import StackHeader from '../StackHeader';
+import DevicePlaceholder from './DevicePlaceholder';
 
 export default function MissingDeviceScreen({ site }) {
     const areDevicesLoaded = useSelector((state) => selectAreDevicesLoaded(state, site.id));
@@ -18,7 +18,7 @@ export default function MissingDeviceScreen({ site }) {
                         message="Its history is still in Events."
                     />
                 ) : (
-                    <Skeleton />
+                    <DevicePlaceholder siteId={site.id} subject="the device" />
                 )}
             </ScrollContent>
         </Screen>

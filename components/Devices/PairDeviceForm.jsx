@@ -1,26 +1,19 @@
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { DEVICE_TYPES } from '../../constants/devices';
 import { useApiForm } from '../../hooks/useApiForm';
 import { usePairDeviceMutation } from '../../store/devices/endpoints';
 import { toastShown } from '../../store/toast/slice';
+import { DEVICE_TYPE_OPTIONS } from '../../utils/deviceOptions';
 import { isOutput, isSensor } from '../../utils/devices';
 import { CHANNEL_RULES, NAME_RULES, SERIAL_RULES } from '../../utils/validation';
-import ChipGroup from '../ChipGroup';
 import LeaveGuard from '../LeaveGuard';
 import ScrollContent from '../ScrollContent';
-import SectionLabel from '../SectionLabel';
+import SelectField from '../SelectField';
 import Spacer from '../Spacer';
 import SubmitButton from '../SubmitButton';
 import TextField from '../TextField';
 import ImportanceToggle from './ImportanceToggle';
-
-const TYPE_OPTIONS = Object.entries(DEVICE_TYPES).map(([value, { label, icon }]) => ({
-    value,
-    label,
-    icon,
-}));
 
 const canHaveChannel = (type) => isOutput({ type }) || isSensor({ type });
 
@@ -56,10 +49,9 @@ export default function PairDeviceForm({ site }) {
 
     return (
         <ScrollContent gap={12}>
-            <SectionLabel isFlush>Type</SectionLabel>
-            <ChipGroup
+            <SelectField
                 label="Type"
-                options={TYPE_OPTIONS}
+                options={DEVICE_TYPE_OPTIONS}
                 value={type}
                 onChange={handleTypeChange}
             />
@@ -68,7 +60,7 @@ export default function PairDeviceForm({ site }) {
                 name="serial"
                 rules={SERIAL_RULES}
                 label="Serial number"
-                hint="It is printed on the device's label."
+                hint="It is printed on the device’s label."
                 autoCapitalize="characters"
                 autoCorrect={false}
                 autoComplete="off"
@@ -79,7 +71,7 @@ export default function PairDeviceForm({ site }) {
                     name="channel"
                     rules={CHANNEL_RULES}
                     label="Controller channel (optional)"
-                    hint="For something wired to a controller, enter the controller's serial number and the terminal's number."
+                    hint="For something wired to a controller, enter the controller’s serial number and the terminal’s number."
                     inputMode="numeric"
                 />
             )}

@@ -25,12 +25,8 @@ export default function EventList({ filter, header, hasTabBar = false }) {
     const listRef = useRef(null);
     const [anchorEventId, setAnchorEventId] = useState(null);
 
-    const withheldCount = anchorEventId
-        ? Math.max(
-              0,
-              feed.events.findIndex(({ id }) => id === anchorEventId),
-          )
-        : 0;
+    const anchorIndex = anchorEventId ? feed.events.findIndex(({ id }) => id === anchorEventId) : 0;
+    const withheldCount = Math.max(0, anchorIndex);
     const events = withheldCount > 0 ? feed.events.slice(withheldCount) : feed.events;
 
     function handleScroll({ nativeEvent }) {

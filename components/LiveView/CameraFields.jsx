@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/layout';
+import { splitCameraAddress, validateCameraAddress } from '../../utils/cameraForm';
 import InlineMessage from '../InlineMessage';
 import SectionLabel from '../SectionLabel';
 import TextField from '../TextField';
-import { splitCameraAddress, validateCameraAddress } from './cameraForm';
 
 // The phone must neither correct these nor offer the member's own sign-in for them.
 const VERBATIM_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { reconnectRequested, selectIsOffline } from '../../store/connection/slice';
 import { isLock } from '../../utils/devices';
 import DeviceGrid from '../Control/DeviceGrid';
 import Screen from '../Screen';
 import ScrollContent from '../ScrollContent';
-import LiveStream from './LiveStream';
+import PlaybackAttempt from './PlaybackAttempt';
 import PlayerFrame from './PlayerFrame';
 import StreamFailure from './StreamFailure';
-import { useIsOnScreen } from './useIsOnScreen';
 
 /** The picture stays in view while the locks scroll, so that the gate is seen as it opens. */
 export default function CameraScreen({ siteId, header }) {
@@ -23,7 +23,7 @@ export default function CameraScreen({ siteId, header }) {
     return (
         <Screen header={!isFullScreen && header}>
             {isStreaming ? (
-                <LiveStream
+                <PlaybackAttempt
                     key={attemptIndex}
                     siteId={siteId}
                     isFullScreen={isFullScreen}

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { CARD_PADDING, GAP } from '../../constants/layout';
+import { describeStreamFailure } from '../../utils/describeStreamFailure';
 import AppText from '../AppText';
 import Button from '../Button';
 import Icon from '../Icon';
-import { describeFailure } from './describeFailure';
 
 export default function StreamFailure({ failure, onReconnect }) {
-    const { icon, title, message, canReconnect } = describeFailure(failure);
+    const { icon, title, message, canReconnect } = describeStreamFailure(failure);
     return (
         <View aria-live="polite" style={styles.container}>
             <Icon name={icon} size={36} color={COLORS.neutral} />

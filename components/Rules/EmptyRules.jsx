@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
 import Button from '../Button';
+import PairDeviceButton from '../Devices/PairDeviceButton';
 import EmptyState from '../EmptyState';
 
 export default function EmptyRules({ siteId, hasEnoughDevices, onAdd }) {
@@ -16,11 +16,7 @@ export default function EmptyRules({ siteId, hasEnoughDevices, onAdd }) {
             {hasEnoughDevices ? (
                 <Button label="Add the first rule" icon="plus" onPress={onAdd} />
             ) : (
-                <Button
-                    label="Pair device"
-                    icon="plus"
-                    onPress={() => router.push(`/sites/${siteId}/pair-device`)}
-                />
+                <PairDeviceButton siteId={siteId} />
             )}
         </EmptyState>
     );

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
 import { ACTIONS } from '../../constants/devices';
-import { CARD_PADDING } from '../../constants/layout';
+import { CARD_PADDING, GAP } from '../../constants/layout';
 import { useApiAction } from '../../hooks/useApiAction';
 import { useNow } from '../../hooks/useNow';
 import { selectIsOnline } from '../../store/connection/slice';
@@ -42,7 +42,7 @@ export default function RuleCard({ site, rule, onEdit }) {
 
     // The switch is a sibling of the card, so that a screen reader reaches both.
     return (
-        <View>
+        <View style={styles.item}>
             <Card aria-label={`${sentence}. ${lastRunText}`} onPress={onEdit}>
                 <View style={styles.icons}>
                     <IconBadge
@@ -78,6 +78,7 @@ export default function RuleCard({ site, rule, onEdit }) {
 }
 
 const styles = StyleSheet.create({
+    item: { marginBottom: GAP },
     icons: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 10 },
     lastRun: { marginTop: 8 },
     toggle: { position: 'absolute', top: CARD_PADDING, right: CARD_PADDING },

@@ -1,16 +1,9 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { DEVICE_TYPES } from '../../constants/devices';
+import { createDeviceOption } from '../../utils/deviceOptions';
 import ChipGroup from '../ChipGroup';
 import FieldError from '../FieldError';
-import OptionSheet from '../OptionSheet';
-import PickerField from '../PickerField';
 import SectionLabel from '../SectionLabel';
-
-function getDeviceOption({ id, name, type }) {
-    const { label, icon } = DEVICE_TYPES[type];
-    return { value: id, label: name, description: label, icon };
-}
+import SelectField from '../SelectField';
 
 /**
  * One half of a rule: a device among `devices`, and one of the values that suit it.
@@ -18,7 +11,6 @@ function getDeviceOption({ id, name, type }) {
  */
 export default function RuleClause({ control, clause, devices }) {
     const { title, deviceField, deviceLabel, valueField, listValues, getValueLabel } = clause;
-    const [isChoosing, setIsChoosing] = useState(false);
     const findDevice = (deviceId) => devices.find(({ id }) => id === deviceId);
     // A conflict with another rule is reported on `action`, and any change can resolve it.
     const value = useController({ control, name: valueField, rules: { deps: 'action' } });
@@ -38,14 +30,14 @@ export default function RuleClause({ control, clause, devices }) {
     return (
         <>
             <SectionLabel isFlush>{title}</SectionLabel>
-            <PickerField
+            <SelectField
                 label={deviceLabel}
-                valueText={device?.name ?? 'Not chosen'}
-                icon="chevron-down"
-                isInvalid={deviceId.fieldState.invalid}
-                onPress={() => setIsChoosing(true)}
+                searchLabel="Search devices"
+                options={devices.map(createDeviceOption)}
+                value={deviceId.field.value}
+                errorMessage={deviceId.fieldState.error?.message}
+                onChange={handleDeviceChange}
             />
-            <FieldError message={deviceId.fieldState.error?.message} />
             {device && (
                 <ChipGroup
                     label={title}
@@ -58,15 +50,6 @@ export default function RuleClause({ control, clause, devices }) {
                 />
             )}
             <FieldError message={value.fieldState.error?.message} />
-            <OptionSheet
-                visible={isChoosing}
-                title={deviceLabel}
-                searchLabel="Search devices"
-                options={devices.map(getDeviceOption)}
-                value={deviceId.field.value}
-                onChange={handleDeviceChange}
-                onClose={() => setIsChoosing(false)}
-            />
         </>
     );
 }

@@ -1,8 +1,11 @@
-import { FlatList } from 'react-native';
-import { GAP } from '../../constants/layout';
-import { useListPadding } from '../../hooks/useListPadding';
-import PullToRefresh from '../PullToRefresh';
+import { useSelector } from 'react-redux';
+import { selectAreDevicesLoaded } from '../../store/devices/slice';
+import { useListRulesQuery } from '../../store/rules/endpoints';
+import DevicePlaceholder from '../Devices/DevicePlaceholder';
+import QueryList from '../QueryList';
 import RuleCard from './RuleCard';
+
+const CARD_HEIGHT = 150;
 
 /** A deleted device leaves the store before its rules do, so those rules are dropped here. */
 function attachDevices(rules, devices) {
@@ -16,17 +19,23 @@ function attachDevices(rules, devices) {
         .filter(({ triggerDevice, targetDevice }) => triggerDevice && targetDevice);
 }
 
-export default function RuleList({ site, rules, devices, emptyState, onEdit, onRefresh }) {
-    const padding = useListPadding();
+export default function RuleList({ site, devices, emptyState, onEdit }) {
+    const query = useListRulesQuery({ siteId: site.id });
+    const areDevicesLoaded = useSelector((state) => selectAreDevicesLoaded(state, site.id));
+    const placeholder = (
+        <DevicePlaceholder siteId={site.id} subject="the rules" itemHeight={CARD_HEIGHT} />
+    );
+
     return (
-        <FlatList
-            data={attachDevices(rules, devices)}
-            contentContainerStyle={[padding, { gap: GAP }]}
-            refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-            ListEmptyComponent={emptyState}
+        <QueryList
+            query={query}
+            subject="the rules"
+            skeletonItemHeight={CARD_HEIGHT}
+            sections={[{ key: 'rules', data: attachDevices(query.currentData ?? [], devices) }]}
             renderItem={({ item }) => (
                 <RuleCard site={site} rule={item} onEdit={() => onEdit(item)} />
             )}
+            emptyState={areDevicesLoaded ? emptyState : placeholder}
         />
     );
 }

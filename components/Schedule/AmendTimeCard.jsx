@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime, formatTime } from '../../utils/time';
 import AppText from '../AppText';
@@ -23,6 +24,7 @@ export default function AmendTimeCard({
     onChange,
 }) {
     const { DateTimePicker } = useServices();
+    const chipStyle = useIsCompact() && styles.compactChip;
     const [isPicking, setIsPicking] = useState(false);
     const localValue = moment.tz(value, timeZone);
     const isSameDay = localValue.isSame(nextEvent.originalAt, 'day');
@@ -40,6 +42,7 @@ export default function AmendTimeCard({
                 aria-label={spokenLabel}
                 isSelected={isSelected}
                 onPress={() => onChange(isSelected ? nextEvent.at : shiftedAt)}
+                style={chipStyle}
             />
         );
     }
@@ -55,7 +58,13 @@ export default function AmendTimeCard({
             </AppText>
             <View style={styles.shifts}>
                 {SHIFTS.map(renderShift)}
-                <Chip role="button" icon="clock" label="Pick" onPress={() => setIsPicking(true)} />
+                <Chip
+                    role="button"
+                    icon="clock"
+                    label="Pick"
+                    onPress={() => setIsPicking(true)}
+                    style={chipStyle}
+                />
             </View>
             <DateTimePicker
                 visible={isPicking}
@@ -73,4 +82,5 @@ export default function AmendTimeCard({
 const styles = StyleSheet.create({
     card: { gap: 2, paddingHorizontal: 8, paddingBottom: 12 },
     shifts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 7 },
+    compactChip: { width: '45%' },
 });

@@ -1,59 +1,36 @@
-import { SectionList, StyleSheet, View } from 'react-native';
-import { GAP } from '../../constants/layout';
-import { useListPadding } from '../../hooks/useListPadding';
+import { useListScheduleEntriesQuery } from '../../store/schedule/endpoints';
 import { getWeekdayName, WEEKDAYS } from '../../utils/schedule';
 import GroupItem from '../GroupItem';
-import InlineMessage from '../InlineMessage';
-import Notice from '../Notice';
-import PullToRefresh from '../PullToRefresh';
-import SectionLabel from '../SectionLabel';
+import QueryList from '../QueryList';
+import EmptySchedule from './EmptySchedule';
 import EntryRow from './EntryRow';
-import WeekChart from './WeekChart';
+import ScheduleOverview from './ScheduleOverview';
 
-function groupByWeekday(entries) {
+function createSections(entries) {
     return WEEKDAYS.map((weekday) => ({
-        key: getWeekdayName(weekday),
+        key: String(weekday),
+        title: getWeekdayName(weekday),
         data: entries.filter((entry) => entry.weekday === weekday),
-    })).filter(({ data }) => data.length > 0);
+    }));
 }
 
-export default function EntryList({ site, entries, onEdit, onRefresh }) {
-    const padding = useListPadding();
-    const header = (
-        <View style={styles.header}>
-            {site.cctvCount === 0 && (
-                <Notice
-                    icon="alert-triangle"
-                    title="Nothing to arm yet"
-                    message="The schedule has no effect until a CCTV recorder is paired."
-                />
-            )}
-            <WeekChart site={site} entries={entries} />
-            {!site.permissions.canEditSchedule && (
-                <InlineMessage icon="lock">
-                    Only an admin can change the weekly schedule.
-                </InlineMessage>
-            )}
-        </View>
-    );
+export default function EntryList({ site, onAdd, onEdit }) {
+    const query = useListScheduleEntriesQuery({ siteId: site.id });
+    const entries = query.currentData ?? [];
 
     return (
-        <SectionList
-            sections={groupByWeekday(entries)}
-            stickySectionHeadersEnabled={false}
-            contentContainerStyle={padding}
-            refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-            ListHeaderComponent={header}
-            renderSectionHeader={({ section }) => <SectionLabel>{section.key}</SectionLabel>}
+        <QueryList
+            query={query}
+            subject="the schedule"
+            skeletonItemHeight={140}
+            sections={createSections(entries)}
+            header={<ScheduleOverview site={site} entries={entries} />}
             renderItem={({ item, index, section }) => (
                 <GroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
                     <EntryRow site={site} entry={item} onEdit={() => onEdit(item)} />
                 </GroupItem>
             )}
+            emptyState={<EmptySchedule canEdit={site.permissions.canEditSchedule} onAdd={onAdd} />}
         />
     );
 }
-
-const styles = StyleSheet.create({
-    header: { gap: GAP },
-});

@@ -15,16 +15,18 @@ const NEW_ENTRY_VALUES = { weekdays: [], time: '18:00', action: 'arm' };
 
 function NewEntryContent({ site, onClose }) {
     const [addEntries] = useAddScheduleEntriesMutation();
+
+    async function handleSubmit(values) {
+        await addEntries({ siteId: site.id, ...values }).unwrap();
+        onClose();
+    }
+
     return (
         <EntryForm
             defaultValues={NEW_ENTRY_VALUES}
             hasMultipleDays
             submitLabel="Add to schedule"
-            onSubmit={(values) =>
-                addEntries({ siteId: site.id, ...values })
-                    .unwrap()
-                    .then(onClose)
-            }
+            onSubmit={handleSubmit}
         />
     );
 }

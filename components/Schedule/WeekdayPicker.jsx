@@ -49,10 +49,11 @@ const styles = StyleSheet.create({
     header: {
         minHeight: 32,
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
     },
     presets: { flexDirection: 'row', gap: 18 },
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2, marginHorizontal: -4 },
-    day: { width: '25%', paddingHorizontal: 4 },
+    day: { minWidth: '25%', paddingHorizontal: 4 },
 });

@@ -13,7 +13,7 @@ function describeGroup({ types }, preferences) {
 }
 
 export default function AlertGroupRow({ group, preferences }) {
-    const [isOpen, setIsOpen] = useState(false);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     return (
         <>
@@ -21,13 +21,13 @@ export default function AlertGroupRow({ group, preferences }) {
                 icon={group.icon}
                 title={group.label}
                 subtitle={describeGroup(group, preferences)}
-                onPress={() => setIsOpen(true)}
+                onPress={() => setIsSheetOpen(true)}
             />
             <Sheet
-                visible={isOpen}
+                visible={isSheetOpen}
                 title={group.label}
                 subtitle="Alerts that are off still appear under the bell."
-                onClose={() => setIsOpen(false)}
+                onClose={() => setIsSheetOpen(false)}
             >
                 <RowGroup>
                     {group.types.map((type) => (

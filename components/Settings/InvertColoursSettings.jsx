@@ -26,7 +26,7 @@ const renderSite = ({ value, label }) => (
 
 /** Shows the switch of one site at a time, chosen from a searchable list. */
 function SiteChooser({ options }) {
-    const [isOpen, setIsOpen] = useState(false);
+    const [isChoosing, setIsChoosing] = useState(false);
     const [siteId, setSiteId] = useState(null);
     const chosenOption = options.find(({ value }) => value === siteId);
 
@@ -37,18 +37,18 @@ function SiteChooser({ options }) {
                     icon="magnify"
                     title="Choose a site"
                     subtitle={formatCount(options.length, 'site')}
-                    onPress={() => setIsOpen(true)}
+                    onPress={() => setIsChoosing(true)}
                 />
                 {chosenOption && renderSite(chosenOption)}
             </RowGroup>
             <OptionSheet
-                visible={isOpen}
+                visible={isChoosing}
                 title="Invert colours"
                 searchLabel="Search sites"
                 options={options}
                 value={siteId}
                 onChange={setSiteId}
-                onClose={() => setIsOpen(false)}
+                onClose={() => setIsChoosing(false)}
             />
         </>
     );

@@ -32,7 +32,7 @@ function SiteCard({ siteId }) {
         >
             <View style={styles.row}>
                 {!isCompact && <IconBadge icon={icon} color={color} />}
-                <AppText variant="subtitle" numberOfLines={2} style={styles.name}>
+                <AppText variant="subtitle" numberOfLines={3} style={styles.name}>
                     {site.name}
                 </AppText>
                 <Badge label={label} color={color} />

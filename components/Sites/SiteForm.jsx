@@ -1,9 +1,9 @@
 import { useApiForm } from '../../hooks/useApiForm';
+import { getCameraDefaults, omitUnchangedCamera } from '../../utils/cameraForm';
 import { getPhoneTimeZone } from '../../utils/time';
 import { NAME_RULES } from '../../utils/validation';
 import LeaveGuard from '../LeaveGuard';
 import CameraFields from '../LiveView/CameraFields';
-import { getCameraDefaults, omitUnchangedCamera } from '../LiveView/cameraForm';
 import ScrollContent from '../ScrollContent';
 import Spacer from '../Spacer';
 import SubmitButton from '../SubmitButton';

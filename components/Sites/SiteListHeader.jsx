@@ -6,10 +6,14 @@ import AlertBell from '../Alerts/AlertBell';
 import IconButton from '../IconButton';
 import TabHeader from '../TabHeader';
 
-function getGreeting(now) {
-    const hour = new Date(now).getHours();
-    if (hour < 12) return 'Good morning';
-    return hour < 18 ? 'Good afternoon' : 'Good evening';
+const DAY_PERIODS = [
+    { name: 'evening', startHour: 18 },
+    { name: 'afternoon', startHour: 12 },
+    { name: 'morning', startHour: 0 },
+];
+
+function findDayPeriod(now) {
+    return DAY_PERIODS.find(({ startHour }) => new Date(now).getHours() >= startHour);
 }
 
 export default function SiteListHeader() {
@@ -18,7 +22,7 @@ export default function SiteListHeader() {
     const firstName = user?.displayName.split(' ')[0];
 
     return (
-        <TabHeader title="Your sites" overline={`${getGreeting(now)}, ${firstName}`}>
+        <TabHeader title="Your sites" overline={`Good ${findDayPeriod(now).name}, ${firstName}`}>
             {user?.canCreateSites && (
                 <IconButton
                     icon="plus"

@@ -9,6 +9,12 @@ import AppText from '../AppText';
 import Card from '../Card';
 
 const MAX_SEGMENT_COUNT = 12;
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
+function describeArmedSites({ siteCount, armedCount }) {
+    const noun = siteCount === 1 ? 'site' : 'sites';
+    return `${NUMBER_FORMAT.format(armedCount)} of ${NUMBER_FORMAT.format(siteCount)} ${noun} armed`;
+}
 
 /** One segment for each site. With more sites than fit, one for each state, in proportion. */
 function listSegments({ siteCount, armedCount, disarmedCount }) {
@@ -23,14 +29,12 @@ function listSegments({ siteCount, armedCount, disarmedCount }) {
 
 export default function SiteSummary() {
     const summary = useSelector(selectSiteSummary);
-    const { siteCount, armedCount, problemCount, invertColours } = summary;
+    const { problemCount, invertColours } = summary;
 
     return (
         <Card accessible style={styles.card}>
             <View style={styles.text}>
-                <AppText variant="subtitle">
-                    {`${armedCount} of ${formatCount(siteCount, 'site')} armed`}
-                </AppText>
+                <AppText variant="subtitle">{describeArmedSites(summary)}</AppText>
                 {problemCount > 0 && (
                     <AppText variant="smallStrong" color={COLORS.warning}>
                         {`${formatCount(problemCount, 'needs', 'need')} attention`}

@@ -6,12 +6,12 @@ import { useSiteDevices } from '../../hooks/useSiteDevices';
 import { selectAreDevicesLoaded } from '../../store/devices/slice';
 import { isLock } from '../../utils/devices';
 import { canManageLevel } from '../../utils/members';
+import DevicePlaceholder from '../Devices/DevicePlaceholder';
 import FieldError from '../FieldError';
 import InlineMessage from '../InlineMessage';
 import RowGroup from '../RowGroup';
 import SectionLabel from '../SectionLabel';
 import SegmentedControl from '../SegmentedControl';
-import Skeleton from '../Skeleton';
 import ToggleRow from '../ToggleRow';
 
 function KeyholderFields({ control, siteId }) {
@@ -19,7 +19,8 @@ function KeyholderFields({ control, siteId }) {
     const areLocksLoaded = useSelector((state) => selectAreDevicesLoaded(state, siteId));
     const { field: canArm } = useController({ control, name: 'canArm' });
     const { field: lockIds, fieldState } = useController({ control, name: 'lockIds' });
-    if (!areLocksLoaded) return <Skeleton itemCount={2} />;
+    if (!areLocksLoaded)
+        return <DevicePlaceholder siteId={siteId} subject="the locks" itemCount={2} />;
 
     function handleLockChange(lockId, isAllowed) {
         const isSelected = (id) => (id === lockId ? isAllowed : lockIds.value.includes(id));

@@ -36,14 +36,17 @@ function RemoveMemberButton({ site, member, revocations, onRemove }) {
 
 function MemberForm({ site, member, onClose }) {
     const [updateMember] = useUpdateMemberMutation();
+
+    async function handleSubmit(values) {
+        await updateMember({ siteId: site.id, memberId: member.id, ...values }).unwrap();
+        onClose();
+    }
+
     const form = useApiForm({
         // Follows a change that another manager saves, except in fields that were edited here.
         values: { level: member.level, canArm: member.canArm, lockIds: member.lockIds },
         resetOptions: { keepDirtyValues: true },
-        onSubmit: (values) =>
-            updateMember({ siteId: site.id, memberId: member.id, ...values })
-                .unwrap()
-                .then(onClose),
+        onSubmit: handleSubmit,
     });
     const level = useWatch({ control: form.control, name: 'level' });
     const { isDirty } = form.formState;

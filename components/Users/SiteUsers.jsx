@@ -1,13 +1,14 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { useItemSheet } from '../../hooks/useItemSheet';
 import { useListUsersQuery } from '../../store/members/endpoints';
 import { selectUser } from '../../store/session/slice';
 import { canManageLevel } from '../../utils/members';
-import QueryContent from '../QueryContent';
-import ScrollContent from '../ScrollContent';
 import InvitationSheet from './InvitationSheet';
 import MemberSheet from './MemberSheet';
 import UserList from './UserList';
+
+// Codes and invitations expire without an event, so each visit loads them again.
+const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };
 
 function addMemberFlags(members, userId) {
     const adminCount = members.filter(({ level }) => level === 'admin').length;
@@ -20,45 +21,25 @@ function addMemberFlags(members, userId) {
 
 export default function SiteUsers({ site, onInvite }) {
     const userId = useSelector((state) => selectUser(state)?.id);
-    // Codes and invitations expire without an event, so each visit loads them again.
-    const query = useListUsersQuery({ siteId: site.id }, { refetchOnMountOrArgChange: true });
-    // Outlives `isSheetOpen`, so that a closing sheet keeps its content.
-    const [selectedItem, setSelectedItem] = useState(null);
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const query = useListUsersQuery({ siteId: site.id }, QUERY_OPTIONS);
+    const sheet = useItemSheet();
 
-    if (!query.currentData) {
-        return (
-            <ScrollContent>
-                <QueryContent query={query} subject="the users" />
-            </ScrollContent>
-        );
-    }
-
-    const members = addMemberFlags(query.currentData.members, userId);
-    const { invitations } = query.currentData;
-    const currentItem = [...members, ...invitations].find(({ id }) => id === selectedItem?.id);
-    const item = currentItem ?? selectedItem;
-    const sheetProps = {
-        site,
-        visible:
-            isSheetOpen && Boolean(currentItem) && canManageLevel(site.permissions, item.level),
-        onClose: () => setIsSheetOpen(false),
-    };
-
-    function handleSelect(pressedItem) {
-        setSelectedItem(pressedItem);
-        setIsSheetOpen(true);
-    }
+    const members = addMemberFlags(query.currentData?.members ?? [], userId);
+    const invitations = query.currentData?.invitations ?? [];
+    const currentItem = [...members, ...invitations].find(({ id }) => id === sheet.item?.id);
+    const item = currentItem ?? sheet.item;
+    const isEditable = Boolean(currentItem) && canManageLevel(site.permissions, item.level);
+    const sheetProps = { site, visible: sheet.visible && isEditable, onClose: sheet.close };
 
     return (
         <>
             <UserList
                 site={site}
+                query={query}
                 members={members}
                 invitations={invitations}
-                onSelect={handleSelect}
+                onSelect={sheet.open}
                 onInvite={onInvite}
-                onRefresh={query.refetch}
             />
             {item?.userId && <MemberSheet member={item} {...sheetProps} />}
             {item?.expiresAt && <InvitationSheet invitation={item} {...sheetProps} />}

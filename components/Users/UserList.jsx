@@ -1,14 +1,13 @@
-import { SectionList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { COLORS } from '../../constants/colors';
-import { useListPadding } from '../../hooks/useListPadding';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { canManageLevel, describeAccess } from '../../utils/members';
 import { formatCount, joinParts } from '../../utils/text';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import GroupItem from '../GroupItem';
-import ListSectionLabel from '../ListSectionLabel';
-import PullToRefresh from '../PullToRefresh';
+import QueryList from '../QueryList';
 import Row from '../Row';
 
 function MemberRow({ item: member, onPress }) {
@@ -23,10 +22,12 @@ function MemberRow({ item: member, onPress }) {
 }
 
 function InvitationRow({ item: invitation, onPress }) {
+    const isCompact = useIsCompact();
     const isExpired = invitation.status === 'expired';
+    const icon = isExpired ? 'email-alert-outline' : 'email-outline';
     return (
         <Row
-            icon={isExpired ? 'email-alert-outline' : 'email-outline'}
+            icon={isCompact ? undefined : icon}
             iconColor={isExpired ? COLORS.warning : COLORS.neutral}
             title={invitation.email}
             subtitle={joinParts(isExpired && 'Expired', describeAccess(invitation))}
@@ -35,8 +36,7 @@ function InvitationRow({ item: invitation, onPress }) {
     );
 }
 
-export default function UserList({ site, members, invitations, onSelect, onInvite, onRefresh }) {
-    const padding = useListPadding();
+export default function UserList({ site, query, members, invitations, onSelect, onInvite }) {
     const sections = [
         {
             key: 'members',
@@ -45,7 +45,7 @@ export default function UserList({ site, members, invitations, onSelect, onInvit
             ItemRow: MemberRow,
         },
         { key: 'invitations', title: 'Invited', data: invitations, ItemRow: InvitationRow },
-    ].filter(({ data }) => data.length > 0);
+    ];
 
     function renderItem({ item, index, section: { data, ItemRow } }) {
         const isEditable = canManageLevel(site.permissions, item.level);
@@ -67,17 +67,11 @@ export default function UserList({ site, members, invitations, onSelect, onInvit
     );
 
     return (
-        <SectionList
+        <QueryList
+            query={query}
+            subject="the users"
             sections={sections}
             renderItem={renderItem}
-            renderSectionHeader={({ section }) => (
-                <ListSectionLabel isFirst={section.key === 'members'}>
-                    {section.title}
-                </ListSectionLabel>
-            )}
-            stickySectionHeadersEnabled={false}
-            contentContainerStyle={padding}
-            refreshControl={<PullToRefresh onRefresh={onRefresh} />}
             ListFooterComponent={members.length + invitations.length === 1 ? soleMemberState : null}
             ListFooterComponentStyle={styles.footer}
         />

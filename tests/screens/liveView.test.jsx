@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { PICTURE_TIMEOUT_MS, STALL_WARNING_MS } from '../../components/LiveView/usePlayback';
+import { PICTURE_TIMEOUT_MS, STALL_WARNING_MS } from '../../hooks/usePlayback';
 import { ApiRefusal } from '../support/fakeApi';
 import { press, typeInto } from '../support/interactions';
 import { buildDevice, buildSite } from '../support/records';

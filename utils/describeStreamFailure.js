@@ -11,7 +11,7 @@ const MESSAGE_BY_REASON = {
 };
 const PHONE_REASONS = ['unsupported', 'undecodable'];
 
-export function describeFailure({ reason, serverMessage }) {
+export function describeStreamFailure({ reason, serverMessage }) {
     const isPhoneAtFault = PHONE_REASONS.includes(reason);
     return {
         icon: isPhoneAtFault ? 'cellphone-off' : 'cctv-off',

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { GAP } from '../../constants/layout';
+import { usePlayback } from '../../hooks/usePlayback';
 import AppText from '../AppText';
 import PlayerBar from './PlayerBar';
 import PlayerFrame from './PlayerFrame';
 import PlayerWebView from './PlayerWebView';
 import StreamFailure from './StreamFailure';
-import { usePlayback } from './usePlayback';
 
 function PictureCover({ isStalled }) {
     return (
@@ -19,7 +19,7 @@ function PictureCover({ isStalled }) {
 }
 
 /** One attempt to play the camera. A new `key` starts another. */
-export default function LiveStream({ siteId, isFullScreen, onFullScreenChange, onReconnect }) {
+export default function PlaybackAttempt({ siteId, isFullScreen, onFullScreenChange, onReconnect }) {
     const { url, status, isLandscape, failure, handlePlaying, handleFailure } = usePlayback(siteId);
     const hasFailed = Boolean(failure);
 

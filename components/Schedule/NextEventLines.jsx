@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
 import { ACTIONS } from '../../constants/devices';
@@ -28,7 +27,7 @@ function OverrideSummary({ site }) {
     ));
 }
 
-export default function NextEventRow({ site }) {
+export default function NextEventLines({ site }) {
     const { nextEvent, timeZone, permissions } = site;
     const isOnline = useSelector(selectIsOnline);
     const now = useNow();
@@ -41,10 +40,11 @@ export default function NextEventRow({ site }) {
     };
 
     return (
-        <View style={styles.lines}>
+        <>
             {nextEvent ? (
                 <ScheduleLine
                     icon="clock"
+                    color={COLORS.text}
                     buttonProps={permissions.canAmendSchedule && amendButton}
                 >
                     Next:{' '}
@@ -58,11 +58,6 @@ export default function NextEventRow({ site }) {
             )}
             <OverrideSummary site={site} />
             <AmendSheet visible={isAmending} site={site} onClose={() => setIsAmending(false)} />
-        </View>
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    // The touch targets overlap the card's own spacing.
-    lines: { marginVertical: -9 },
-});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 
-export default function NoLocksState({ site, onClose }) {
+export default function EmptyLocks({ site, onClose }) {
     const { canManageDevices } = site.permissions;
 
     function handlePair() {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useCreateLiveViewTokenMutation } from '../../store/liveView/endpoints';
-import { getErrorMessage } from '../../utils/errors';
+import { useCreateLiveViewTokenMutation } from '../store/liveView/endpoints';
+import { getErrorMessage } from '../utils/errors';
 
 // The player reports several times a second while its frames advance.
 export const STALL_WARNING_MS = 2000;

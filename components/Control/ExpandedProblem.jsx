@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/colors';
+import { GAP } from '../../constants/layout';
+import { useNow } from '../../hooks/useNow';
+import { getProblemAppearance } from '../../utils/problems';
+import { formatPastTime } from '../../utils/time';
+import AppText from '../AppText';
+import Notice from '../Notice';
+import ProblemRemedy from './ProblemRemedy';
+
+export default function ExpandedProblem({ site, problem }) {
+    const now = useNow();
+    return (
+        <Notice
+            title={problem.message}
+            message={problem.advice}
+            {...getProblemAppearance(problem.kind)}
+        >
+            <View style={styles.footer}>
+                <AppText variant="caption" color={COLORS.secondaryText} style={styles.since}>
+                    {`Since ${formatPastTime(problem.since, site.timeZone, now)}`}
+                </AppText>
+                <ProblemRemedy site={site} problem={problem} style={styles.remedy} />
+            </View>
+        </Notice>
+    );
+}
+
+const styles = StyleSheet.create({
+    footer: { flexDirection: 'row', alignItems: 'center', gap: GAP, marginTop: 4 },
+    since: { flex: 1 },
+    // The touch target extends into the card's padding.
+    remedy: { marginVertical: -12 },
+});
