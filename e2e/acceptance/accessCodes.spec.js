@@ -1,9 +1,8 @@
-import { generateCode, pickCodeTime } from '../support/accessCodes';
+import { generateCode } from '../support/accessCodes';
 import { expect, test } from '../support/fixtures';
 
 async function openGenerator(phone) {
-    await phone.signIn('manager');
-    await phone.openSite('Yard A');
+    await phone.signInToSite('manager', 'Yard A');
     await phone.getButton('Generate code').click();
 }
 
@@ -20,8 +19,8 @@ async function typeOnKeypad({ browser, stack }, code) {
 test('check 7: an end before the start shows an error and disables Generate', async ({ phone }) => {
     await openGenerator(phone);
 
-    await pickCodeTime(phone, 'From', '2040-01-12T08:00');
-    await pickCodeTime(phone, 'Until', '2040-01-11T17:00');
+    await phone.pickTime('From', '2040-01-12T08:00');
+    await phone.pickTime('Until', '2040-01-11T17:00');
 
     await expect(phone.getText('The end must be after the start.')).toBeVisible();
     await expect(phone.getButton('Generate')).toBeDisabled();

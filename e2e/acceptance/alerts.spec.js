@@ -1,6 +1,6 @@
 import { createPushGateway } from '../../services/pushGateway';
 import { expect, test } from '../support/fixtures';
-import { findMails, getRow, getSwitch } from '../support/members';
+import { findMails } from '../support/mail';
 
 const FLOOD_MESSAGE = 'Water detected at Pump room';
 const GREEN = 'rgb(38, 208, 124)';
@@ -28,7 +28,7 @@ test('check 9: Invert colours swaps open and closed on that site only', async ({
     await phone.signIn('admin');
     await phone.openTab('Settings');
 
-    await getSwitch(phone, 'Invert colours for Yard A').click();
+    await phone.getSwitch('Invert colours for Yard A').click();
     await phone.openTab('Sites');
 
     await phone.openSite('Yard A');
@@ -50,7 +50,7 @@ test('a flood shows under the bell, and reaches the gateway and inbox of subscri
     await phone.signIn('keyholder');
     await phone.openTab('Settings');
     const saveResponse = page.waitForResponse((response) => response.request().method() === 'PUT');
-    await getSwitch(phone, 'Flood').click();
+    await phone.getSwitch('Flood').click();
     await saveResponse;
     await phone.openTab('Sites');
 
@@ -80,9 +80,9 @@ test('acknowledging shows another member who is dealing with it', async ({
 }) => {
     await stack.simulator.setState('FS-1001', 'wet');
     await phone.signIn('admin');
-    await getRow(phone, 'Alerts').click();
+    await phone.getRow('Alerts').click();
     await secondPhone.signIn('keyholder');
-    await getRow(secondPhone, 'Alerts').click();
+    await secondPhone.getRow('Alerts').click();
 
     await secondPhone.getButton('Acknowledge').click();
 

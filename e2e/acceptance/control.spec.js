@@ -1,13 +1,7 @@
 import { expect, test } from '../support/fixtures';
 
-// The server's 30 s, and time for the result to reach the page.
-const COMMAND_TIMEOUT_WAIT_MS = 40_000;
-
-const getCctvState = (phone, name) => phone.page.getByRole('heading', { name, exact: true });
-
 async function openYard(phone, loginKey = 'admin') {
-    await phone.signIn(loginKey);
-    await phone.openSite('Yard A');
+    await phone.signInToSite(loginKey, 'Yard A');
     await expect(phone.getButton('Open Main gate')).toBeEnabled();
 }
 
@@ -18,26 +12,24 @@ test('check 2: arming is confirmed by the device and credited in the feed', asyn
     await openYard(phone);
 
     await Promise.all([
-        expect(getCctvState(phone, 'Arming…')).toBeVisible(),
+        expect(phone.getHeading('Arming…')).toBeVisible(),
         phone.getButton('Arm').click(),
     ]);
-    await expect(getCctvState(phone, 'Armed')).toBeVisible();
+    await expect(phone.getHeading('Armed')).toBeVisible();
 
     await phone.getButton('Back').click();
     await phone.openTab('Events');
     await expect(page.getByRole('listitem').first()).toContainText(/CCTV armed.*Priya Shah/);
 });
 
-test('check 3: arming a silent recorder times out and reverts', async ({ phone, page, stack }) => {
+test('check 3: arming a silent recorder times out and reverts', async ({ phone, stack }) => {
     await stack.simulator.setMode('CCTV-1001', 'silent');
     await openYard(phone);
 
     await phone.getButton('Arm').click();
 
-    await expect(page.getByRole('status')).toContainText('Device did not respond', {
-        timeout: COMMAND_TIMEOUT_WAIT_MS,
-    });
-    await expect(getCctvState(phone, 'Disarmed')).toBeVisible();
+    await phone.waitForCommandTimeout();
+    await expect(phone.getHeading('Disarmed')).toBeVisible();
 });
 
 test("sliding opens the lock on another member's phone too", async ({
@@ -76,11 +68,10 @@ test('what happened while offline appears once after reconnecting', async ({
     await phone.signIn('admin');
     await phone.openTab('Events');
     await expect(page.getByRole('listitem').first()).toBeVisible();
-    await page.context().setOffline(true);
-    await expect(page.getByRole('alert')).toContainText('Offline – showing last known states');
+    await phone.goOffline();
 
     await stack.simulator.setState('IO-1001', 'on', { channel: 2 });
-    await page.context().setOffline(false);
+    await phone.goOnline();
 
     await expect(phone.getText('Siren turned on')).toHaveCount(1);
 });

@@ -8,8 +8,7 @@ import {
 } from '../support/liveView';
 
 async function playTestPicture(phone, loginKey = 'keyholder') {
-    await phone.signIn(loginKey);
-    await openLiveView(phone);
+    await openLiveView(phone, loginKey);
     await expect(phone.getText('Live')).toBeVisible();
 }
 
@@ -19,8 +18,7 @@ async function expectFramesToAdvance(page) {
 }
 
 test('check 11: Live view appears with a URL, and a bad one is unreachable', async ({ phone }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Harbour Storage');
+    await phone.signInToSite('admin', 'Harbour Storage');
     await expect(phone.getButton('Live view')).toBeHidden();
 
     await saveCameraUrl(phone, REFUSED_CAMERA_URL);
@@ -93,8 +91,7 @@ test('changing the address ends the video that a member has open', async ({
     secondPhone,
 }) => {
     await playTestPicture(phone);
-    await secondPhone.signIn('admin');
-    await secondPhone.openSite('Yard A');
+    await secondPhone.signInToSite('admin', 'Yard A');
 
     await saveCameraUrl(secondPhone, REFUSED_CAMERA_URL);
 
@@ -103,9 +100,8 @@ test('changing the address ends the video that a member has open', async ({
 
 test('a phone without MediaSource is told what it needs', async ({ phone, page }) => {
     await page.addInitScript(() => delete window.MediaSource);
-    await phone.signIn('keyholder');
 
-    await openLiveView(phone);
+    await openLiveView(phone, 'keyholder');
 
     await expect(page.getByText('Live view needs iOS 17.1 or later')).toBeVisible();
 });

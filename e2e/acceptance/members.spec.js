@@ -1,12 +1,13 @@
 import { expect, test } from '../support/fixtures';
-import { getRow, inviteToMainGate, openUsers, waitForMail } from '../support/members';
+import { waitForMail } from '../support/mail';
+import { inviteToMainGate, openUsers } from '../support/members';
 
 test('check 8: a manager has no admin option, and the server refuses it', async ({
     phone,
     page,
 }) => {
     const { token } = await openUsers(phone, 'manager');
-    await getRow(phone, 'Tom Okafor').click();
+    await phone.getRow('Tom Okafor').click();
     await expect(page.getByRole('radio')).toHaveText(['User', 'Manager']);
 
     await page.getByRole('radio', { name: 'Manager' }).click();
@@ -18,7 +19,7 @@ test('check 8: a manager has no admin option, and the server refuses it', async 
     });
 
     expect(response.status()).toBe(403);
-    await expect(getRow(phone, 'Tom Okafor')).toContainText('Manager');
+    await expect(phone.getRow('Tom Okafor')).toContainText('Manager');
 });
 
 test('an invited person signs in and can open only the lock they were given', async ({
@@ -30,15 +31,11 @@ test('an invited person signs in and can open only the lock they were given', as
     await inviteToMainGate(phone, ' Ana@Example.COM ');
     expect((await waitForMail(stack, 'invited you to Yard A')).to).toEqual(['ana@example.com']);
 
-    await secondPhone.page.goto('/');
-    const popupOpened = secondPhone.page.waitForEvent('popup');
-    await secondPhone.getButton('Sign in').click();
-    const popup = await popupOpened;
-    await popup.getByLabel('Another e-mail address').fill('ana@example.com');
-    await popup.getByRole('button', { name: 'Continue' }).click();
+    const providerPage = await secondPhone.openProvider();
+    await providerPage.getByLabel('Another e-mail address').fill('ana@example.com');
+    await providerPage.getByRole('button', { name: 'Continue' }).click();
     await secondPhone.openSite('Yard A');
-    await secondPhone.getButton('Open Main gate').click();
-    await secondPhone.getButton('Open').click();
+    await secondPhone.openLock('Main gate');
 
     await expect(secondPhone.getButton('Main gate, Open')).toBeVisible();
     await expect(secondPhone.getButton('Open Key box')).toHaveCount(0);
@@ -47,19 +44,17 @@ test('an invited person signs in and can open only the lock they were given', as
 
 test("a change of access and a removal reach the member's phone at once", async ({
     phone,
-    page,
     secondPhone,
 }) => {
-    await secondPhone.signIn('keyholder');
-    await secondPhone.openSite('Yard A');
+    await secondPhone.signInToSite('keyholder', 'Yard A');
     await openUsers(phone, 'admin');
 
-    await getRow(phone, 'Tom Okafor').click();
-    await page.getByRole('switch', { name: 'Open Key box' }).click();
+    await phone.getRow('Tom Okafor').click();
+    await phone.getSwitch('Open Key box').click();
     await phone.getButton('Save').click();
     await expect(secondPhone.getButton('Open Key box')).toBeVisible();
 
-    await getRow(phone, 'Tom Okafor').click();
+    await phone.getRow('Tom Okafor').click();
     await phone.getButton('Remove from Yard A').click();
     await phone.getButton('Remove').click();
     await expect(secondPhone.getText('You no longer have access to Yard A')).toBeVisible();

@@ -1,10 +1,9 @@
 import { expect, test } from '../support/fixtures';
-import { chooseRuleClause } from '../support/scheduleSteps';
+import { chooseRuleClause } from '../support/rules';
 
 test('check 4: an opening padlock disarms the CCTV by rule', async ({ phone, page, stack }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Harbour Storage');
-    await expect(page.getByRole('heading', { name: 'Armed', exact: true })).toBeVisible();
+    await phone.signInToSite('admin', 'Harbour Storage');
+    await expect(phone.getHeading('Armed')).toBeVisible();
     await phone.openMenuItem('Rules');
     await phone.getButton('Add rule').click();
     await chooseRuleClause(phone, 'Trigger device', {
@@ -18,7 +17,7 @@ test('check 4: an opening padlock disarms the CCTV by rule', async ({ phone, pag
 
     await stack.simulator.setState('PL-1005', 'open');
 
-    await expect(page.getByRole('heading', { name: 'Disarmed', exact: true })).toBeVisible();
+    await expect(phone.getHeading('Disarmed')).toBeVisible();
     await phone.getButton('Back').click();
     await phone.openTab('Events');
     await expect(

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { expect, test } from '../support/fixtures';
-import { addArmEntry, skipNextEvent } from '../support/scheduleSteps';
+import { addArmEntry, skipNextEvent } from '../support/schedule';
 
 const TIME_ZONE = 'Europe/London';
 // Leaves time to fill in the form before the entry's minute starts.
@@ -10,11 +10,6 @@ const OCCURRENCE_TIMEOUT_MS = 100_000;
 const getLocalNow = () => moment.tz(TIME_ZONE);
 const getNextEvent = ({ page }) => page.getByText(/^Next:/).filter({ visible: true });
 
-async function openSite(phone, siteName, loginKey = 'admin') {
-    await phone.signIn(loginKey);
-    await phone.openSite(siteName);
-}
-
 async function scheduleArm(phone, { weekdayName, time }) {
     await phone.openMenuItem('Schedule');
     await addArmEntry(phone, { weekdayName, time });
@@ -23,7 +18,7 @@ async function scheduleArm(phone, { weekdayName, time }) {
 }
 
 test('check 5: an entry added to an empty schedule is the next event', async ({ phone }) => {
-    await openSite(phone, 'Harbour Storage');
+    await phone.signInToSite('admin', 'Harbour Storage');
     await expect(phone.getText('No scheduled events')).toBeVisible();
 
     await scheduleArm(phone, { weekdayName: 'Monday', time: '18:00' });
@@ -34,7 +29,7 @@ test('check 5: an entry added to an empty schedule is the next event', async ({ 
 test('check 6: a skip shows the following occurrence and keeps the entry', async ({ phone }) => {
     const date = getLocalNow().add(2, 'days');
     const weekdayName = date.format('dddd');
-    await openSite(phone, 'Harbour Storage');
+    await phone.signInToSite('admin', 'Harbour Storage');
     await scheduleArm(phone, { weekdayName, time: '18:00' });
 
     await skipNextEvent(phone);
@@ -42,23 +37,21 @@ test('check 6: a skip shows the following occurrence and keeps the entry', async
     const followingDate = date.add(1, 'week').format('dddd D MMM');
     await expect(getNextEvent(phone)).toHaveText(`Next: Arm · ${followingDate}, 18:00`);
     await phone.openMenuItem('Schedule');
-    await expect(
-        phone.page.getByRole('switch', { name: `${weekdayName} 18:00 arm` }),
-    ).toBeChecked();
+    await expect(phone.getSwitch(`${weekdayName} 18:00 arm`)).toBeChecked();
 });
 
 test("a manager's skip and its undoing reach a keyholder's phone", async ({
     phone,
     secondPhone,
 }) => {
-    await openSite(phone, 'Yard A', 'manager');
-    await openSite(secondPhone, 'Yard A', 'keyholder');
+    await phone.signInToSite('manager', 'Yard A');
+    await secondPhone.signInToSite('keyholder', 'Yard A');
     const skipLine = secondPhone.page.getByText(/^Skipped:/);
 
     await skipNextEvent(phone);
     await expect(skipLine).toBeVisible();
 
-    await phone.page.getByRole('button', { name: /^Undo skip/ }).click();
+    await phone.getRow(/^Undo skip/).click();
     await expect(skipLine).toBeHidden();
 });
 
@@ -66,7 +59,7 @@ test('an entry for the next minute arms the recorder', async ({ phone, stack }) 
     test.slow();
     const getRecorderState = () =>
         stack.simulator.getDevices().find(({ serial }) => serial === 'CCTV-1005').state;
-    await openSite(phone, 'Harbour Storage');
+    await phone.signInToSite('admin', 'Harbour Storage');
     await phone.getButton('Disarm').click();
     await expect.poll(getRecorderState).toBe('disarmed');
     const at = getLocalNow().add(FORM_DURATION_SECONDS, 'seconds').add(1, 'minute');
@@ -74,5 +67,5 @@ test('an entry for the next minute arms the recorder', async ({ phone, stack }) 
     await scheduleArm(phone, { weekdayName: at.format('dddd'), time: at.format('HH:mm') });
 
     await expect.poll(getRecorderState, { timeout: OCCURRENCE_TIMEOUT_MS }).toBe('armed');
-    await expect(phone.page.getByRole('heading', { name: 'Armed', exact: true })).toBeVisible();
+    await expect(phone.getHeading('Armed')).toBeVisible();
 });

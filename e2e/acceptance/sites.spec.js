@@ -1,26 +1,19 @@
 import { expect, test } from '../support/fixtures';
 
-async function signInThroughProvider(phone, personName) {
-    const popupOpened = phone.page.waitForEvent('popup');
-    await phone.getButton('Sign in').click();
-    await (await popupOpened).getByRole('button', { name: personName }).click();
-}
-
 test('check 1: a new admin signs in, sees no sites, and adds Yard A', async ({ phone, page }) => {
-    await page.goto('/');
-    await signInThroughProvider(phone, 'Alex Morgan');
+    const providerPage = await phone.openProvider();
+    await providerPage.getByRole('button', { name: 'Alex Morgan' }).click();
     await expect(phone.getText('No sites yet – add one')).toBeVisible();
 
     await phone.getButton('Add site').first().click();
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Yard A');
     await phone.getButton('Save').click();
 
-    await expect(page.getByRole('button', { name: 'Yard A' })).toContainText('Unknown');
+    await expect(phone.getRow('Yard A')).toContainText('Unknown');
 });
 
 test('a recorder paired by its typed serial reports its state', async ({ phone, page }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Yard A');
+    await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Pair device');
 
     await page.getByLabel('Serial number').fill(' cctv-9001 ');
@@ -30,14 +23,13 @@ test('a recorder paired by its typed serial reports its state', async ({ phone, 
     await expect(phone.getButton('Rear cameras, Disarmed')).toBeVisible();
 });
 
-test('a deleted site leaves the list', async ({ phone, page }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Yard A');
+test('a deleted site leaves the list', async ({ phone }) => {
+    await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Edit site');
 
     await phone.getButton('Delete site').click();
     await phone.getButton('Delete').click();
 
-    await expect(page.getByRole('button', { name: 'North Compound' })).toBeVisible();
-    await expect(page.getByRole('button', { name: 'Yard A' })).toHaveCount(0);
+    await expect(phone.getRow('North Compound')).toBeVisible();
+    await expect(phone.getRow('Yard A')).toHaveCount(0);
 });

@@ -18,12 +18,7 @@ test('a power cut takes an armed site out of the count until power returns', asy
 
     await expect(phone.getText('All devices are offline')).toBeVisible();
     await expect(phone.getText('2 of 5 sites armed')).toBeVisible();
-    await expect(
-        phone.page
-            .getByRole('button')
-            .filter({ hasText: /entrance/ })
-            .first(),
-    ).toContainText('North Compound');
+    await expect(phone.getRow(/entrance/).first()).toContainText('North Compound');
 
     await site.getByRole('button', { name: 'Restore power' }).click();
 
@@ -36,8 +31,7 @@ test('the simulator page produces the faults of a lock and of a recorder', async
     secondPhone,
     stack,
 }) => {
-    await phone.signIn('admin');
-    await phone.openSite('North Compound');
+    await phone.signInToSite('admin', 'North Compound');
     const site = await openSimulatorSite(secondPhone, stack, 'North Compound');
     const gate = site.getByRole('article', { name: 'Compound gate' });
     const recorder = site.getByRole('article', { name: 'CCTV' });
@@ -57,4 +51,16 @@ test('the simulator page produces the faults of a lock and of a recorder', async
     await expect(phone.getText('Compound gate is reporting too often')).toBeVisible();
     await recorder.getByRole('button', { name: 'Restart' }).click();
     await expect(phone.getText(/^CCTV disarmed unexpectedly/)).toBeVisible();
+});
+
+test('a less urgent problem shows its advice once it is expanded', async ({ phone, stack }) => {
+    const advice = phone.getText('Replace the battery before it runs out.');
+    await stack.simulator.reportFault('PL-1002', 'jammed');
+    await phone.signInToSite('admin', 'Riverside Depot');
+    await expect(phone.getButton('Lorry gate has a low battery')).toBeVisible();
+    await expect(advice).toBeHidden();
+
+    await phone.getButton('Lorry gate has a low battery').click();
+
+    await expect(advice).toBeVisible();
 });

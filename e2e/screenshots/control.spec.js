@@ -1,9 +1,9 @@
-import { capture } from '../support/capture';
+import { createApiClient } from '../support/api';
+import { capture, captureLoadingAndError } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
-test('control', async ({ phone, page, stack }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Yard A');
+test('control', async ({ phone, stack }) => {
+    await phone.signInToSite('admin', 'Yard A');
     await expect(phone.getButton('Open Main gate')).toBeEnabled();
     await capture(phone, 'control-disarmed');
 
@@ -20,38 +20,55 @@ test('control', async ({ phone, page, stack }) => {
     await capture(phone, 'control-open-dialog');
 
     await phone.getButton('Cancel').click();
-    await page.context().setOffline(true);
-    await expect(phone.getText('Offline – showing last known states')).toBeVisible();
+    await phone.goOffline();
     await capture(phone, 'control-offline');
 });
 
 test('control with commands in flight', async ({ phone, stack }) => {
     await stack.simulator.setMode('CCTV-1001', 'silent');
     await stack.simulator.setMode('PL-1001', 'failing');
-    await phone.signIn('keyholder');
-    await phone.openSite('Yard A');
+    await phone.signInToSite('keyholder', 'Yard A');
     await phone.getButton('Arm').click();
-    await phone.getButton('Open Main gate').click();
-    await phone.getButton('Open').click();
+    await phone.openLock('Main gate');
     await expect(phone.getText('Main gate did not open')).toBeVisible();
     await capture(phone, 'control-keyholder-pending');
 });
 
-test('devices', async ({ phone, page }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Yard A');
-    await phone.getButton('Main gate, Closed').click();
-    await expect(page.getByRole('listitem').first()).toBeVisible();
-    await capture(phone, 'device');
+test('control after a timeout', async ({ phone, stack }) => {
+    await stack.simulator.setMode('PL-1001', 'silent');
+    await phone.signInToSite('manager', 'Yard A');
+    await phone.openLock('Main gate');
+    await capture(phone, 'control-lock-pending');
 
-    await phone.getButton('Edit device').click();
-    await capture(phone, 'device-edit');
+    await phone.waitForCommandTimeout();
+    await capture(phone, 'control-timeout');
+});
 
-    await phone.getButton('Pair a new device').click();
-    await page.getByRole('radio', { name: 'Contact sensor' }).click();
-    await page.getByLabel('Serial number').fill('cs-1001');
-    await page.getByRole('textbox', { name: 'Name' }).fill('Rear gate');
-    await phone.getButton('Pair').click();
-    await expect(page.getByText('already paired')).toBeVisible();
-    await capture(phone, 'device-pair');
+test('control with inverted colours', async ({ phone, stack }) => {
+    const api = await createApiClient(stack, 'admin');
+    await api.sendRequest('PATCH', await api.findPath('/sites', 'Riverside Depot'), {
+        invertColours: true,
+    });
+    await phone.signInToSite('admin', 'Riverside Depot');
+    await expect(phone.getButton('Close Lorry gate')).toBeEnabled();
+    await capture(phone, 'control-inverted');
+});
+
+test('control with two recorders', async ({ phone, stack }) => {
+    await stack.simulator.setState('CCTV-1004-B', 'disarmed');
+    await phone.signInToSite('admin', 'Solar Farm East');
+    await expect(phone.getHeading('1 of 2 armed')).toBeVisible();
+    await capture(phone, 'control-mixed');
+
+    await phone.getButton('South CCTV, Disarmed').scrollIntoViewIfNeeded();
+    await capture(phone, 'control-recorders');
+});
+
+test('control while loading and after a failure', async ({ phone }) => {
+    await captureLoadingAndError(phone, {
+        name: 'control',
+        url: '**/sites/*/devices',
+        openScreen: () => phone.signInToSite('admin', 'Yard A'),
+    });
+    await expect(phone.getButton('Open Main gate')).toBeEnabled();
 });

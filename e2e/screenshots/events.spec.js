@@ -1,4 +1,4 @@
-import { capture } from '../support/capture';
+import { capture, captureLoadingAndError } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
 test('events', async ({ phone, page }) => {
@@ -13,6 +13,23 @@ test('events', async ({ phone, page }) => {
     await page.getByRole('radio', { name: 'Yard A' }).click();
     await expect(page.getByRole('listitem').first()).toBeVisible();
     await capture(phone, 'events-site');
+
+    await phone.getButton('Device: All devices').click();
+    await capture(phone, 'events-device-filter');
+
+    await phone.getButton('Close sheet').click();
+    await phone.goOffline();
+    await capture(phone, 'events-offline');
+});
+
+test('events while loading and after a failure', async ({ phone }) => {
+    await phone.signIn('admin');
+    await captureLoadingAndError(phone, {
+        name: 'events',
+        url: '**/events?*',
+        openScreen: () => phone.openTab('Events'),
+    });
+    await expect(phone.page.getByRole('listitem').first()).toBeVisible();
 });
 
 test('no events', async ({ phone }) => {

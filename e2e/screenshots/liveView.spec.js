@@ -3,9 +3,8 @@ import { expect, test } from '../support/fixtures';
 import { freezeVideo, openLiveView, REFUSED_CAMERA_URL, saveCameraUrl } from '../support/liveView';
 
 test('live view', async ({ phone, page }) => {
-    await phone.signIn('admin');
     await page.route('**/live-view/stream*', () => {}, { times: 1 });
-    await openLiveView(phone);
+    await openLiveView(phone, 'admin');
     await capture(phone, 'live-view-connecting');
 
     await phone.getButton('Reconnect').click();
@@ -23,22 +22,19 @@ test('live view', async ({ phone, page }) => {
     await expect(phone.getText('The picture has frozen.')).toBeVisible();
     await capture(phone, 'live-view-frozen');
 
-    await page.context().setOffline(true);
-    await expect(phone.getText('Offline – showing last known states')).toBeVisible();
+    await phone.goOffline();
     await capture(phone, 'live-view-offline');
 });
 
 test('live view on an old phone', async ({ phone, page }) => {
     await page.addInitScript(() => delete window.MediaSource);
-    await phone.signIn('keyholder');
-    await openLiveView(phone);
+    await openLiveView(phone, 'keyholder');
     await expect(phone.getText('Cannot play on this phone')).toBeVisible();
     await capture(phone, 'live-view-unsupported');
 });
 
 test('adding a camera', async ({ phone, page }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Harbour Storage');
+    await phone.signInToSite('admin', 'Harbour Storage');
     await page.goto(`${page.url()}/live-view`);
     await expect(phone.getText('No camera yet')).toBeVisible();
     await capture(phone, 'live-view-no-camera');
@@ -51,8 +47,7 @@ test('adding a camera', async ({ phone, page }) => {
 });
 
 test('a saved camera', async ({ phone, page }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Harbour Storage');
+    await phone.signInToSite('admin', 'Harbour Storage');
     await saveCameraUrl(phone, REFUSED_CAMERA_URL.replace('//', '//admin:secret@'));
     await phone.getButton('Live view').click();
     await expect(phone.getText('Stream unreachable')).toBeVisible();

@@ -1,5 +1,6 @@
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { LONG_SITE_NAME } from '../support/longNames';
 
 test('sign-in', async ({ phone, page }) => {
     await page.goto('/');
@@ -23,7 +24,7 @@ test('site list while loading and after a failure', async ({ phone, page }) => {
     await phone.signIn('admin');
     await capture(phone, 'sites-loading');
 
-    await page.context().setOffline(true);
+    await phone.goOffline();
     await expect(phone.getText('Could not load your sites')).toBeVisible();
     await capture(phone, 'sites-error');
 });
@@ -43,22 +44,19 @@ test('adding a site', async ({ phone, page }) => {
     await phone.getButton('Save').click();
     await capture(phone, 'site-form-error');
 
-    await page.getByRole('button', { name: 'Time zone' }).click();
+    await phone.getRow('Time zone').click();
     await capture(phone, 'site-form-time-zone');
 
     await phone.getButton('Close sheet').click();
-    await page
-        .getByLabel('Name', { exact: true })
-        .fill('Northumberland Industrial Estate Overflow Storage Compound B');
+    await page.getByLabel('Name', { exact: true }).fill(LONG_SITE_NAME);
     await phone.getButton('Save').click();
-    await phone.openSite('Northumberland');
+    await phone.openSite(LONG_SITE_NAME);
     await expect(phone.getText('Pair your first device')).toBeVisible();
     await capture(phone, 'control-empty');
 });
 
 test('editing a site', async ({ phone }) => {
-    await phone.signIn('admin');
-    await phone.openSite('Yard A');
+    await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Edit site');
     await capture(phone, 'site-form');
 

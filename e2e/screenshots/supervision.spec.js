@@ -1,8 +1,7 @@
 import { capture } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { runScheduledArm } from '../support/runScheduledArm';
-
-const LONG_NAME = 'Northumberland Industrial Estate Overflow Storage Compound B';
+import { LONG_SITE_NAME } from '../support/longNames';
+import { runScheduledArm } from '../support/serverState';
 
 /** Replaces the response of the site list with `editSites(sites)`. */
 function routeSites(page, editSites) {
@@ -25,6 +24,10 @@ test('a power cut', async ({ phone, stack }) => {
     await phone.openSite('North Compound');
     await capture(phone, 'control-power-cut');
 
+    await phone.getButton('Compound gate, Offline').click();
+    await capture(phone, 'device-offline');
+    await phone.getButton('Back').click();
+
     await stack.simulator.setSitePower('North Compound', true);
     await phone.getButton('Back').click();
     await phone.openTab('Events');
@@ -42,6 +45,9 @@ test('several problems on one site', async ({ phone, stack }) => {
 
     await phone.openSite('North Compound');
     await capture(phone, 'control-several-problems');
+
+    await phone.getButton('Plant keys has a low battery').click();
+    await capture(phone, 'control-problem-expanded');
 });
 
 test('a failed arm', async ({ phone, stack }) => {
@@ -61,8 +67,7 @@ test('a failed arm', async ({ phone, stack }) => {
 
 test('a night visit', async ({ phone, page, stack }) => {
     await runScheduledArm(stack, 'Yard A');
-    await phone.signIn('admin');
-    await phone.openSite('Yard A');
+    await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Automatic re-arm');
     await capture(phone, 'rearm-sheet');
 
@@ -85,11 +90,13 @@ for (const siteCount of [40, 1000]) {
                 name: `Compound ${index + 1}`,
             }));
             const renameProblemSite = (site) =>
-                site.problems.length > 0 ? { ...site, name: LONG_NAME } : site;
+                site.problems.length > 0 ? { ...site, name: LONG_SITE_NAME } : site;
             return [...sites.map(renameProblemSite), ...copies];
         });
         await phone.signIn('admin');
-        await expect(phone.getText(`${siteCount - 2} of ${siteCount} sites armed`)).toBeVisible();
+        await expect(
+            phone.getText(`${siteCount - 2} of ${siteCount.toLocaleString('en-GB')} sites armed`),
+        ).toBeVisible();
         await capture(phone, `sites-${siteCount}`);
 
         await page.getByRole('searchbox').fill('quarry');

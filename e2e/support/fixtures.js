@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 import { preparePhone } from './preparePhone';
+import { dropImminentOccurrences } from './serverState';
 
 export { expect };
 
@@ -11,6 +12,7 @@ export const test = baseTest.extend({
         const { dropDatabase } = await import('../../server/dev/database.js');
         const databaseName = `palisade_${browserName}_${randomBytes(6).toString('hex')}`;
         const stack = await startDevStack({ databaseName });
+        await dropImminentOccurrences(stack);
         await use(stack);
         await stack.stop();
         await dropDatabase(databaseName);

@@ -1,8 +1,8 @@
 /** The server refuses loopback destinations, so nothing connects to this address. */
 export const REFUSED_CAMERA_URL = 'rtsp://127.0.0.1:9/gate';
 
-export async function openLiveView(phone, siteName = 'Yard A') {
-    await phone.openSite(siteName);
+export async function openLiveView(phone, loginKey) {
+    await phone.signInToSite(loginKey, 'Yard A');
     await phone.getButton('Live view').click();
 }
 

@@ -1,4 +1,5 @@
-import { expect } from '@playwright/test';
+import { createActions } from './createActions';
+import { createLocators } from './createLocators';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
@@ -18,44 +19,6 @@ export async function preparePhone(page, stack) {
         await page.setViewportSize(size);
     }
 
-    /** Opens the Site list with a stored session, and returns `{ token, user }`. */
-    async function signIn(loginKey) {
-        const session = await stack.signIn(loginKey);
-        const storedSession = JSON.stringify({
-            token: JSON.stringify(session.token),
-            user: JSON.stringify(session.user),
-        });
-        await page.addInitScript((value) => {
-            if (window === window.top) localStorage['persist:session'] ??= value;
-        }, storedSession);
-        await page.goto('/');
-        await expect(page.getByRole('heading', { name: 'Your sites' })).toBeVisible();
-        return session;
-    }
-
-    const getButton = (name) => page.getByRole('button', { name, exact: true });
-
-    async function openSite(siteName) {
-        await page.getByRole('button').filter({ hasText: siteName }).click();
-        await expect(getButton('Site menu')).toBeVisible();
-    }
-
-    async function openMenuItem(title) {
-        await getButton('Site menu').click();
-        await page.getByRole('dialog').getByRole('button', { name: title }).click();
-    }
-
     await setSize(page.viewportSize());
-    return {
-        page,
-        pageErrors,
-        setSize,
-        signIn,
-        openSite,
-        openMenuItem,
-        getButton,
-        /** Screens that are covered stay in the document, so text is matched only if it is visible. */
-        getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
-        openTab: (name) => page.getByRole('tab', { name }).click(),
-    };
+    return { page, pageErrors, setSize, ...createLocators(page), ...createActions(page, stack) };
 }
