@@ -25,15 +25,15 @@ async function checkDatabase(pool, logger) {
 }
 
 export default async function registerHealthRoutes(app) {
-    const { pool, devicePublisher } = app.context;
+    const { context } = app;
 
     app.get('/health', {
         config: { isPublic: true },
         schema: { operationId: 'getHealth', response: { 200: healthSchema, 503: healthSchema } },
         async handler(request, reply) {
             const health = {
-                ...(await checkDatabase(pool, request.log)),
-                isBrokerConnected: devicePublisher.isConnected(),
+                ...(await checkDatabase(context.pool, request.log)),
+                isBrokerConnected: context.devicePublisher.isConnected(),
             };
             // Failing mail must not take an instance out of a load balancer.
             const isHealthy = health.isDatabaseConnected && health.isBrokerConnected;

@@ -71,6 +71,21 @@ test('authorizedOpen fires when a member opens the lock', async () => {
     assert.deepEqual(await getRecorderActions(site), ['disarm']);
 });
 
+test('authorizedOpen fires when a code opens the lock', async () => {
+    const site = await createSiteWithRule({ triggerEvent: 'authorizedOpen' });
+    const { body } = await site.admin.post(`${site.path}/access-codes`, {
+        lockId: site.padlock.id,
+        validFrom: START_TIME,
+        validTo: '2027-01-12T12:00:00Z',
+    });
+
+    const attempt = { code: body.code, attemptedAt: START_TIME };
+    await server.deviceNetwork.publish(site.padlock, 'code-attempt', attempt);
+    await server.deviceNetwork.confirmLastCommand(site.padlock);
+
+    assert.deepEqual(await getRecorderActions(site), ['disarm']);
+});
+
 test('authorizedOpen does not fire for an opening without a command', async () => {
     const site = await createSiteWithRule({ triggerEvent: 'authorizedOpen' });
 

@@ -117,3 +117,24 @@ test('an unconfirmed arm is retried after downtime within the armed hours', asyn
 
     assert.deepEqual(await runAt(site, '2027-01-11T23:00Z'), ['arm']);
 });
+
+test("a missed arm runs after a member's disarm that failed", async () => {
+    const site = await createScheduledSite(server, MONDAY_ARM);
+    server.setTime('2027-01-11T18:10Z');
+    await site.admin.post(`${site.path}/cctv-commands`, { action: 'disarm' });
+
+    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
+});
+
+test('a re-arm does not run after downtime that outlasted the armed hours', async () => {
+    const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
+    await site.admin.patch(site.path, { rearmDelayMinutes: 30 });
+    await runAt(site, '2027-01-11T18:00Z');
+    await disarmManually(site, '2027-01-11T19:00Z');
+    server.setTime('2027-01-12T09:00Z');
+
+    // A report can be handled before the schedule runner's first poll.
+    await server.deviceNetwork.report(site.recorder, 'disarmed', { isSnapshot: true });
+
+    assert.deepEqual(await server.deviceNetwork.getActions(site.recorder), ['arm', 'disarm']);
+});

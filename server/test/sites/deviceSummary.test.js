@@ -47,3 +47,13 @@ test('open padlocks and contact sensors count as open entrances', async () => {
 
     assert.deepEqual([entranceCount, openEntranceCount], [3, 2]);
 });
+
+test('an entrance that is offline does not count as closed', async () => {
+    const site = await createSite(server);
+    await pairDevice(server, site, { type: 'contactSensor', state: 'closed' });
+    const lock = await pairDevice(server, site, { type: 'padlock', state: 'closed' });
+
+    await server.deviceNetwork.publish(lock, 'availability', 'offline');
+
+    assert.equal((await readSite(site)).closedEntranceCount, 1);
+});

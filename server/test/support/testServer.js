@@ -65,19 +65,17 @@ export function useTestServer(extraDependencies) {
         const logger = createLogger({}, { write: (line) => server.logLines.push(line) });
         const databaseUrl = await prepareDatabase(databaseName, logger);
         server.broker = await startBroker();
-        const dependencies = {
+        server.context = {
             ...extraDependencies,
             settings: { ...BASE_SETTINGS, databaseUrl, mqttUrl: server.broker.url },
             logger,
             getNow: server.getNow,
-        };
-        server.context = {
-            ...dependencies,
             pool: createPool(databaseUrl, logger),
-            devicePublisher: startDevicePublisher(dependencies),
         };
         server.app = await buildApp(server.context);
         server.url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+        // On a busy machine, compiling the schemas blocks for longer than the broker's keepalive.
+        server.context.devicePublisher = startDevicePublisher(server.context);
         await server.restartConsumer();
         server.deviceNetwork = await connectDeviceNetwork(server);
         await waitUntil(server.context.devicePublisher.isConnected);
