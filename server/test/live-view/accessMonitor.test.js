@@ -7,10 +7,12 @@ import { createLogger } from '../../src/createLogger.js';
 
 const SITE = { id: 'site-1', rtspUrl: 'rtsp://camera.invalid/gate' };
 
-/** Watches one viewer against a database whose every query returns `database.rows`. */
-function watchViewer(database) {
+/** Watches one viewer against a database that finds `SITE` while `access.isGranted`. */
+function watchViewer(access) {
+    const fields = Object.keys(SITE).map((name) => ({ name }));
+    const query = async () => ({ fields, rows: access.isGranted ? [Object.values(SITE)] : [] });
     const monitor = createAccessMonitor({
-        pool: { query: async () => database },
+        pool: { query },
         getNow: () => new Date(),
         logger: createLogger({ level: 'silent' }),
     });
@@ -20,7 +22,7 @@ function watchViewer(database) {
 }
 
 test('access that ended just before watching began ends the video', async () => {
-    const output = watchViewer({ rows: [] });
+    const output = watchViewer({ isGranted: false });
 
     await flushPromises();
 
@@ -29,12 +31,12 @@ test('access that ended just before watching began ends the video', async () => 
 
 test('the periodic check ends video whose removal message was lost', async (testContext) => {
     testContext.mock.timers.enable({ apis: ['setInterval'] });
-    const database = { rows: [SITE] };
-    const output = watchViewer(database);
+    const access = { isGranted: true };
+    const output = watchViewer(access);
     await flushPromises();
     assert.equal(output.destroyed, false);
 
-    database.rows = [];
+    access.isGranted = false;
     testContext.mock.timers.tick(CHECK_INTERVAL_MS);
     await flushPromises();
 
