@@ -5,6 +5,10 @@ import { registerApp } from './services/registerApp';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
+// A release build blocks cleartext traffic, which would look like a lost connection.
+if (!__DEV__ && !apiUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must use https in a release build, but is ${apiUrl}`);
+}
 
 const pushGateway = createPushGateway(apiUrl, createLocalNotifications());
 

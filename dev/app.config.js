@@ -10,6 +10,9 @@ module.exports = {
     scheme: expo.scheme,
     orientation: expo.orientation,
     userInterfaceStyle: expo.userInterfaceStyle,
+    // Expo's a and i keys open the development build by these ids.
+    android: { package: expo.android.package },
+    ios: { bundleIdentifier: expo.ios.bundleIdentifier },
     platforms: [...expo.platforms, 'web'],
     extra: { apiUrl: `http://${process.env.DEV_HOST ?? '127.0.0.1'}:${DEV_API_PORT}` },
 };
