@@ -42,6 +42,7 @@ function AndroidPicker({ visible, mode, value, timeZone, onConfirm, onClose }) {
                 is24Hour: true,
                 onValueChange: (event, date) => onSelect(date),
                 onDismiss: onClose,
+                onError: onClose,
             });
         }
         if (mode === 'time') openDialog('time', value, onConfirm);

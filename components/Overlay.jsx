@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { usePathname } from 'expo-router';
 import { useEffect, useId, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -15,20 +16,25 @@ const OPEN_TIMING = { duration: 300, easing: Easing.out(Easing.cubic) };
 const CLOSE_TIMING = { duration: 250, easing: Easing.in(Easing.cubic) };
 
 function OverlayLayer({ visible, onClose, renderContent }) {
+    // A tapped alert can open another screen. The overlay keeps its state until its own returns.
+    const pathname = usePathname();
+    const [ownPathname] = useState(pathname);
+    const isShown = visible && pathname === ownPathname;
     const progress = useSharedValue(0);
     const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-    const isTopOverlay = useIsTopOverlay(visible);
-    useHardwareBack(onClose);
+    const isTopOverlay = useIsTopOverlay(isShown);
+    useHardwareBack(onClose, isTopOverlay);
 
     useEffect(() => {
         Keyboard.dismiss();
-        progress.set(visible ? withTiming(1, OPEN_TIMING) : withTiming(0, CLOSE_TIMING));
-    }, [progress, visible]);
+        progress.set(isShown ? withTiming(1, OPEN_TIMING) : withTiming(0, CLOSE_TIMING));
+    }, [progress, isShown]);
 
     return (
         <View
             aria-hidden={!isTopOverlay}
-            style={[StyleSheet.absoluteFill, !visible && styles.closing]}
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, !isShown && styles.hidden]}
         >
             <Animated.View style={[styles.backdrop, backdropStyle]}>
                 <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
@@ -63,7 +69,7 @@ export default function Overlay({ visible, ...layerProps }) {
 }
 
 const styles = StyleSheet.create({
-    closing: { pointerEvents: 'none' },
+    hidden: { pointerEvents: 'none' },
     backdrop: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.backdrop },
     fill: { flex: 1 },
 });

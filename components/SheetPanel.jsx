@@ -1,16 +1,32 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLORS } from '../constants/colors';
-import { GUTTER, RADII } from '../constants/layout';
+import { GUTTER, KEYBOARD_CLEARANCE, RADII } from '../constants/layout';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 800;
+
+/** The keyboard's space is part of the layout, so a short sheet rises and a tall one scrolls. */
+function ScrollingBody({ children }) {
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <KeyboardAwareScrollView
+            mode="layout"
+            bottomOffset={KEYBOARD_CLEARANCE}
+            extraKeyboardSpace={-bottom}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+        >
+            <View style={[styles.content, { paddingBottom: bottom + 16 }]}>{children}</View>
+        </KeyboardAwareScrollView>
+    );
+}
 
 export default function SheetPanel({ progress, title, subtitle, hasOwnList, onClose, children }) {
     const insets = useSafeAreaInsets();
@@ -26,10 +42,10 @@ export default function SheetPanel({ progress, title, subtitle, hasOwnList, onCl
             if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) scheduleOnRN(onClose);
             dragDistance.set(withTiming(0));
         });
-    const contentStyle = [styles.content, { paddingBottom: insets.bottom + 16 }];
 
     return (
         <KeyboardAvoidingView
+            enabled={hasOwnList}
             behavior="padding"
             keyboardVerticalOffset={-insets.bottom}
             style={[styles.container, { paddingTop: insets.top + 12 }]}
@@ -65,13 +81,7 @@ export default function SheetPanel({ progress, title, subtitle, hasOwnList, onCl
                 {hasOwnList ? (
                     <View style={styles.fill}>{children}</View>
                 ) : (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        alwaysBounceVertical={false}
-                        contentContainerStyle={contentStyle}
-                    >
-                        {children}
-                    </ScrollView>
+                    <ScrollingBody>{children}</ScrollingBody>
                 )}
             </Animated.View>
         </KeyboardAvoidingView>
