@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { COLORS } from '../constants/colors';
+import { OFFLINE_MESSAGE } from '../constants/connection';
 import { GAP, GUTTER, RADII } from '../constants/layout';
 import { selectIsOffline } from '../store/connection/slice';
 import { getTintedSurface } from '../utils/colors';
@@ -10,10 +11,10 @@ import Icon from './Icon';
 export default function OfflineBanner() {
     if (!useSelector(selectIsOffline)) return null;
     return (
-        <View role="alert" aria-live="polite" style={styles.banner}>
+        <View role="alert" style={styles.banner}>
             <Icon name="wifi-off" size={16} color={COLORS.warning} />
             <AppText variant="captionStrong" color={COLORS.warning} style={styles.text}>
-                Offline – showing last known states
+                {OFFLINE_MESSAGE}
             </AppText>
         </View>
     );

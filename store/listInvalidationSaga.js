@@ -1,6 +1,6 @@
-import { put, takeEvery } from 'redux-saga/effects';
+import { put, select, takeEvery } from 'redux-saga/effects';
 import { api, TAG_TYPES } from './api';
-import { connectionEstablished } from './connection/slice';
+import { connectionEstablished, selectIsOnline } from './connection/slice';
 import { eventReceived } from './socketActions';
 
 // Every change to a site's lists is also an event, so events say which lists to fetch again.
@@ -12,6 +12,8 @@ const IS_AFFECTED_BY_TAG_TYPE = {
 };
 
 function* invalidateAffectedLists({ payload: event }) {
+    // A replay is followed by `connectionEstablished`, which invalidates every list.
+    if (!(yield select(selectIsOnline))) return;
     const tags = Object.entries(IS_AFFECTED_BY_TAG_TYPE)
         .filter(([, isAffected]) => isAffected(event))
         .map(([type]) => ({ type, id: event.siteId }));

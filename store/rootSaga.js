@@ -1,13 +1,13 @@
-import { REHYDRATE } from 'redux-persist';
-import { all, call, race, select, take } from 'redux-saga/effects';
+import { all, call, getContext, race, select, takeEvery } from 'redux-saga/effects';
 import { watchAlerts } from './alerts/saga';
 import { watchCommands } from './commands/saga';
 import { watchConnection } from './connection/saga';
 import { watchDevices } from './devices/saga';
 import { watchFeed } from './feed/saga';
 import { watchListChanges } from './listInvalidationSaga';
+import { waitForRehydration } from './persistence';
 import { completeSignOut, waitForSignIn, waitForSignOut } from './session/saga';
-import { selectToken } from './session/slice';
+import { isSessionChange, selectToken } from './session/slice';
 import { watchSites } from './sites/saga';
 
 const SIGNED_IN_SAGAS = [
@@ -21,10 +21,10 @@ const SIGNED_IN_SAGAS = [
     watchConnection,
 ];
 
-const isRehydrationOf = (key) => (action) => action.type === REHYDRATE && action.key === key;
-
 export function* runRootSaga() {
-    yield all([take(isRehydrationOf('session')), take(isRehydrationOf('cache'))]);
+    yield call(waitForRehydration);
+    // Otherwise storage would hold one user's cache with another's token until the next write.
+    yield takeEvery(isSessionChange, yield getContext('flushStorage'));
     while (true) {
         if (!(yield select(selectToken))) yield call(waitForSignIn);
         const [signOutAction] = yield race([

@@ -1,7 +1,10 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit';
 
-/** Every Socket.IO message becomes the action `socket/<name>`, with the message's payload. */
-export const createSocketAction = (name) => createAction(`socket/${name}`);
+/**
+ * Every Socket.IO message becomes the action `socket/<name>`, with the message's payload. Reducers
+ * and sagas take each one at once, and components render at most once a frame.
+ */
+export const createSocketAction = (name) => createAction(`socket/${name}`, prepareAutoBatched());
 
 export const replayEnded = createSocketAction('replay:end');
 export const siteStateReceived = createSocketAction('site:cctv');

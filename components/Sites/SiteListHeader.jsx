@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
+import { selectConnectionStatus } from '../../store/connection/slice';
 import { selectUser } from '../../store/session/slice';
 import AlertBell from '../Alerts/AlertBell';
 import IconButton from '../IconButton';
@@ -20,9 +21,11 @@ export default function SiteListHeader() {
     const user = useSelector(selectUser);
     const now = useNow();
     const firstName = user?.displayName.split(' ')[0];
+    const greeting = `Good ${findDayPeriod(now).name}, ${firstName}`;
+    const isConnecting = useSelector(selectConnectionStatus) === 'connecting';
 
     return (
-        <TabHeader title="Your sites" overline={`Good ${findDayPeriod(now).name}, ${firstName}`}>
+        <TabHeader title="Your sites" overline={isConnecting ? 'Updating…' : greeting}>
             {user?.canCreateSites && (
                 <IconButton
                     icon="plus"

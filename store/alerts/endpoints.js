@@ -2,7 +2,7 @@ import { api } from '../api';
 
 const PREFERENCES_PATH = '/me/notification-preferences';
 
-export const alertsApi = api.injectEndpoints({
+const alertsApi = api.injectEndpoints({
     endpoints: (build) => ({
         listAlerts: build.query({ query: () => ({ path: '/alerts' }), providesTags: ['Alert'] }),
         acknowledgeAlert: build.mutation({

@@ -6,7 +6,7 @@ import { commandUpdateReceived, eventReceived } from '../socketActions';
 /** A command goes to one device or, without a `deviceId`, to all of a site's recorders. */
 const getTargetId = ({ siteId, deviceId }) => deviceId ?? siteId;
 
-export function getFailureMessage({ status, errorMessage }) {
+function getFailureMessage({ status, errorMessage }) {
     return status === 'timeout' ? TIMEOUT_MESSAGE : errorMessage;
 }
 

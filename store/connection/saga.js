@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { AccessibilityInfo } from 'react-native';
 import {
     call,
     delay,
@@ -11,6 +12,7 @@ import {
     takeEvery,
     takeLatest,
 } from 'redux-saga/effects';
+import { OFFLINE_MESSAGE } from '../../constants/connection';
 import { feedInvalidated, selectLastEventIds } from '../feed/slice';
 import { selectToken } from '../session/slice';
 import { loadSitesAndUser } from '../sites/saga';
@@ -86,11 +88,21 @@ function* verifyConnection() {
     if (yield select(selectIsOnline)) yield call(reconnectAfterDelay);
 }
 
+function* announceOutages() {
+    while (true) {
+        yield take(connectionLost.match);
+        AccessibilityInfo.announceForAccessibility(OFFLINE_MESSAGE);
+        yield take(connectionEstablished.match);
+    }
+}
+
 export function* watchConnection() {
+    yield fork(announceOutages);
     yield takeLatest(replayEnded.match, handleReplayEnd);
     yield takeLatest(reconnectRequested.match, runSocket);
     yield takeEvery(requestFailed.match, verifyConnection);
     yield fork(dispatchChannelActions, createNetworkChannel());
     yield fork(dispatchChannelActions, createForegroundChannel());
+    // Also marks the cached sites and devices as stale before their first render.
     yield put(reconnectRequested());
 }

@@ -1,4 +1,4 @@
-import { createNextState, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { isInterruption } from '../connection/slice';
 import { siteAccessEnded } from '../sites/slice';
 import { deviceRemoved, deviceStateReceived } from '../socketActions';
@@ -6,6 +6,7 @@ import { devicesApi } from './endpoints';
 
 const { getDevice, pairDevice, updateDevice, deleteDevice } = devicesApi.endpoints;
 const NO_DEVICES = [];
+const MAX_CACHED_DEVICE_COUNT = 2000;
 
 function chooseNewer(storedDevice, device) {
     return storedDevice?.stateVersion > device.stateVersion ? storedDevice : device;
@@ -27,26 +28,28 @@ function removeDevice(state, { siteId, deviceId }) {
     site.removedIds.push(deviceId);
 }
 
-/** Without a connection the states go stale, and the outcome of a pending command is unknown. */
+/**
+ * Without a connection the outcome of a pending command is unknown. `stateVersion` is reset because
+ * a server that was restored from a backup reports lower versions.
+ */
 function markStale(state) {
     for (const site of Object.values(state.bySiteId)) {
         site.status = 'stale';
         for (const device of site.devices)
-            Object.assign(device, { pending: false, pendingAction: null });
+            Object.assign(device, { pending: false, pendingAction: null, stateVersion: 0 });
     }
 }
 
 export const devicesSlice = createSlice({
     name: 'devices',
-    // Holds only the sites that have been opened. `status` is stale, loading, current or failed.
+    // Holds the sites that have been opened, the most recently requested last.
+    // `status` is stale, loading, current or failed.
     initialState: { bySiteId: {} },
     reducers: {
         devicesRequested(state, { payload: siteId }) {
-            state.bySiteId[siteId] ??= { devices: [], removedIds: [], isLoaded: false };
-            Object.assign(state.bySiteId[siteId], {
-                status: 'loading',
-                idsReceivedWhileLoading: [],
-            });
+            const site = state.bySiteId[siteId] ?? { devices: [], removedIds: [], isLoaded: false };
+            delete state.bySiteId[siteId];
+            state.bySiteId[siteId] = { ...site, status: 'loading', idsReceivedWhileLoading: [] };
         },
         devicesLoaded(state, { payload: { siteId, devices } }) {
             const site = state.bySiteId[siteId];
@@ -94,7 +97,16 @@ export const devicesSlice = createSlice({
     },
 });
 
-export const getCacheableDevices = (state) => createNextState(state, markStale);
+/** Keeps the most recently requested sites, up to `MAX_CACHED_DEVICE_COUNT` devices in all. */
+export function getCacheableDevices(bySiteId) {
+    const entries = Object.entries(bySiteId);
+    let deviceCount = entries.reduce((total, [, site]) => total + site.devices.length, 0);
+    while (deviceCount > MAX_CACHED_DEVICE_COUNT) {
+        const [, oldestSite] = entries.shift();
+        deviceCount -= oldestSite.devices.length;
+    }
+    return Object.fromEntries(entries);
+}
 
 export const { devicesRequested, devicesLoaded, devicesFailed } = devicesSlice.actions;
 export const { selectSiteDevices, selectDevice, selectDeviceLoadStatus, selectAreDevicesLoaded } =

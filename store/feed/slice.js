@@ -106,11 +106,11 @@ export const feedSlice = createSlice({
     },
 });
 
-/** Keeps the newest events, to show on a start without a connection. */
-export function getCacheableFeed(state) {
-    const { events, isLoaded } = state.byKey[UNFILTERED_KEY] ?? EMPTY_FEED;
+/** Keeps the newest events of the unfiltered feed. */
+export function getCacheableFeeds(byKey) {
+    const { events, isLoaded } = byKey[UNFILTERED_KEY] ?? EMPTY_FEED;
     const feed = { ...EMPTY_FEED, events: events.slice(0, CACHED_EVENT_COUNT), isLoaded };
-    return { ...feedSlice.getInitialState(), byKey: { [UNFILTERED_KEY]: feed } };
+    return { [UNFILTERED_KEY]: feed };
 }
 
 export const { feedPageRequested, feedPageLoaded, feedPageFailed, feedClosed, feedInvalidated } =

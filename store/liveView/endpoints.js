@@ -1,6 +1,6 @@
 import { api } from '../api';
 
-export const liveViewApi = api.injectEndpoints({
+const liveViewApi = api.injectEndpoints({
     endpoints: (build) => ({
         createLiveViewToken: build.mutation({
             query: (pathParams) => ({

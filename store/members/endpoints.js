@@ -6,7 +6,7 @@ const INVITATION_PATH = `${INVITATIONS_PATH}/{invitationId}`;
 
 const getSiteTags = (result, error, { siteId }) => [{ type: 'Member', id: siteId }];
 
-export const membersApi = api.injectEndpoints({
+const membersApi = api.injectEndpoints({
     endpoints: (build) => ({
         listUsers: build.query({
             async queryFn(pathParams, queryApi, options, runRequest) {

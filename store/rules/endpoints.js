@@ -5,7 +5,7 @@ const RULE_PATH = `${RULES_PATH}/{ruleId}`;
 
 const getRuleTags = (result, error, { siteId }) => [{ type: 'Rule', id: siteId }];
 
-export const rulesApi = api.injectEndpoints({
+const rulesApi = api.injectEndpoints({
     endpoints: (build) => ({
         listRules: build.query({
             query: (pathParams) => ({ path: RULES_PATH, pathParams }),

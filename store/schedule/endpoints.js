@@ -6,7 +6,7 @@ const OVERRIDES_PATH = '/sites/{siteId}/schedule-overrides';
 
 const getScheduleTags = (result, error, { siteId }) => [{ type: 'Schedule', id: siteId }];
 
-export const scheduleApi = api.injectEndpoints({
+const scheduleApi = api.injectEndpoints({
     endpoints: (build) => ({
         listScheduleEntries: build.query({
             query: (pathParams) => ({ path: ENTRIES_PATH, pathParams }),

@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 const initialState = { token: null, user: null, isSigningIn: false, errorMessage: null };
 
@@ -30,3 +30,5 @@ export const { signInRequested, signInDismissed, signInFailed, signedIn, signedO
     sessionSlice.actions;
 export const { selectToken, selectUser, selectIsSigningIn, selectSignInError } =
     sessionSlice.selectors;
+
+export const isSessionChange = isAnyOf(signedIn, signedOut);

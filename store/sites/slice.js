@@ -1,4 +1,4 @@
-import { createNextState, createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { isInterruption } from '../connection/slice';
 import { siteStateReceived } from '../socketActions';
 import { sitesApi } from './endpoints';
@@ -34,9 +34,13 @@ function removeSite(state, siteId) {
     state.ids = state.ids.filter((id) => id !== siteId);
 }
 
-/** Without a connection the outcome of a pending command cannot be known. */
-function clearTransitionalStates(state) {
+/**
+ * Without a connection the outcome of a pending command is unknown. `stateVersion` is reset because
+ * a server that was restored from a backup reports lower versions.
+ */
+function markStale(state) {
     for (const site of Object.values(state.byId)) {
+        site.stateVersion = 0;
         if (site.cctvState === 'arming' || site.cctvState === 'disarming')
             site.cctvState = 'unknown';
     }
@@ -66,7 +70,7 @@ export const sitesSlice = createSlice({
             .addMatcher(deleteSite.matchFulfilled, (state, { meta }) =>
                 removeSite(state, meta.arg.originalArgs.siteId),
             )
-            .addMatcher(isInterruption, clearTransitionalStates),
+            .addMatcher(isInterruption, markStale),
     selectors: {
         selectSiteIds: (state) => state.ids,
         selectAreSitesLoaded: (state) => state.isLoaded,
@@ -77,8 +81,6 @@ export const sitesSlice = createSlice({
         ),
     },
 });
-
-export const getCacheableSites = (state) => createNextState(state, clearTransitionalStates);
 
 export const { sitesLoaded, siteAccessEnded } = sitesSlice.actions;
 export const { selectSiteIds, selectAreSitesLoaded, selectSite, selectSites } =

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { PICTURE_TIMEOUT_MS, STALL_WARNING_MS } from '../../hooks/usePlayback';
 import { ApiRefusal } from '../support/fakeApi';
-import { press, typeInto } from '../support/interactions';
+import { changeAppState, press, typeInto } from '../support/interactions';
 import { buildDevice, buildSite } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
@@ -39,12 +39,6 @@ function advanceTimersAfter(startTimers, durationMs) {
 /** Reports one frame, and lets `durationMs` pass without another. */
 function freezePicture(webView, durationMs) {
     advanceTimersAfter(() => postFromPlayer(webView, PLAYING_MESSAGE), durationMs);
-}
-
-function setAppState(appState) {
-    AppState.currentState = appState;
-    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-    act(() => listeners.forEach(([, listener]) => listener(appState)));
 }
 
 afterEach(() => {
@@ -150,9 +144,9 @@ test('video stops in the background, and starts again on return', async () => {
     const { waitForConnectionStatus } = await openSite();
     await findWebView();
 
-    setAppState('background');
+    changeAppState('background');
     expect(screen.queryByTestId('web-view')).toBeNull();
-    setAppState('active');
+    changeAppState('active');
 
     expect((await findWebView()).props.source).toEqual({ uri: getPlayerUrl(2) });
     await waitForConnectionStatus('online');

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { commandRequested } from '../../store/commands/slice';
-import { press } from '../support/interactions';
+import { connectionLost } from '../../store/connection/slice';
+import { changeAppState, press } from '../support/interactions';
 import { buildDevice, buildRecorder, buildSite } from '../support/records';
 import { launchApp, renderApp } from '../support/renderApp';
 
@@ -100,15 +101,46 @@ test('a start without a connection shows the last known states', async () => {
 
 test('returning to the foreground opens a new socket', async () => {
     const { backend, waitForConnectionStatus } = await openControl();
-    const handlers = AppState.addEventListener.mock.calls
-        .filter(([type]) => type === 'change')
-        .map(([, handler]) => handler);
 
-    for (const appState of ['background', 'active'])
-        act(() => handlers.forEach((handle) => handle(appState)));
+    changeAppState('background');
+    changeAppState('active');
     await waitForConnectionStatus('online');
 
     expect(backend.realtime.handshakes).toHaveLength(2);
+});
+
+test('the site list says that it is updating until the sites are reloaded', async () => {
+    const { backend } = await renderApp({ sites: [buildSite()] });
+    backend.handlers.listSites = () => new Promise(() => {});
+
+    changeAppState('background');
+    changeAppState('active');
+
+    expect(await screen.findByText('Updating…')).toBeOnTheScreen();
+});
+
+test('a server that was restored from a backup replaces newer states', async () => {
+    const app = await openControl();
+    app.backend.updateSite(app.site, { cctvState: 'armed' });
+    app.backend.updateDevice(app.gate, { state: 'closed' });
+    await screen.findByRole('button', { name: 'Main gate, Closed' });
+    await disconnect(app);
+
+    Object.assign(app.site, { cctvState: 'disarmed', stateVersion: 1 });
+    Object.assign(app.gate, { state: 'open', stateVersion: 1 });
+    await reconnect(app);
+
+    expect(await screen.findByRole('heading', { name: 'Disarmed' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Main gate, Open' })).toBeOnTheScreen();
+});
+
+test('an outage is announced to screen readers once', async () => {
+    const app = await openControl();
+    await disconnect(app);
+
+    act(() => void app.store.dispatch(connectionLost()));
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[BANNER_TEXT]]);
 });
 
 test("a command expires by the server's clock, not the phone's", async () => {

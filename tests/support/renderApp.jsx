@@ -11,7 +11,7 @@ import { routeContext } from './routeContext';
 /** Starts the app with whatever is in storage, as a launch does. */
 export function launchApp(backend, { path = '/', services: testServices } = {}) {
     const services = { ...createFakeServices(backend.url), ...testServices };
-    const { store, persistor, stop } = createStore(services);
+    const { store, persistor, stop } = createStore(services, { cacheWriteIntervalMs: 0 });
     const view = render(
         <Root
             services={services}

@@ -1,0 +1,1 @@
+export const OFFLINE_MESSAGE = 'Offline – showing last known states';
