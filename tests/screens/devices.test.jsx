@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { COLORS } from '../../constants/colors';
@@ -246,7 +246,7 @@ describe('pairing', () => {
 
         await submitSerial(' cctv-1001 ');
 
-        await waitFor(() => expect(screen.getByText('Already paired.')).toBeOnTheScreen());
+        expect(await screen.findByText('Already paired.')).toBeOnTheScreen();
         expect(screen.queryByRole('status')).toBeNull();
     });
 });

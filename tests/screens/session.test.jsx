@@ -73,10 +73,15 @@ test('the session survives a restart', async () => {
     expect(backend.getRequests('createSession')).toHaveLength(1);
 });
 
-test('requests and the socket handshake carry the token', async () => {
+test('a request carries the token', async () => {
     const { backend } = await renderApp();
 
     expect(backend.getRequests('listSites')[0].headers.authorization).toBe('Bearer test-token');
+});
+
+test('the socket handshake carries the token', async () => {
+    const { backend } = await renderApp();
+
     expect(backend.realtime.handshakes[0].token).toBe('test-token');
 });
 

@@ -71,7 +71,15 @@ test('an alert whose notification fails still reaches the handler', async () => 
     await waitFor(() => expect(handler).toHaveBeenCalledWith(alert, 'notShown'));
 });
 
-test('registering again prompts no second time and delivers each alert once', async () => {
+test('registering again does not prompt again', async () => {
+    const { gateway } = await registerGateway();
+
+    await gateway.register('test-token');
+
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('after registering again each alert is delivered once', async () => {
     const { gateway, realtime, handler } = await registerGateway();
     const laterAlert = buildAlert(buildSite());
 
@@ -82,7 +90,6 @@ test('registering again prompts no second time and delivers each alert once', as
 
     await waitFor(() => expect(handler).toHaveBeenCalledWith(laterAlert, 'shown'));
     expect(handler).toHaveBeenCalledTimes(2);
-    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a tap on a notification reaches the handler', async () => {

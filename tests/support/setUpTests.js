@@ -4,13 +4,19 @@ import { runCleanupCallbacks } from './cleanup';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
 // Real sockets and timers update the app at any moment, so updates cannot all be inside `act`.
 beforeEach(() => {
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
 afterEach(async () => {
-    await runCleanupCallbacks();
-    await AsyncStorage.clear();
-    jest.clearAllMocks();
+    try {
+        await runCleanupCallbacks();
+        expect(consoleSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
+    } finally {
+        await AsyncStorage.clear();
+        jest.clearAllMocks();
+    }
 });
