@@ -7,7 +7,7 @@ import { settleCommand } from './settleCommand.js';
 
 export const COMMAND_TIMEOUT_MS = 30 * SECOND_MS;
 // Shorter than the timeout, so a device cannot act after the app has reported no response.
-export const COMMAND_EXPIRY_MS = 20 * SECOND_MS;
+const COMMAND_EXPIRY_MS = 20 * SECOND_MS;
 
 /** Queues an MQTT command, to be published once after the commit. It stores nothing. */
 export function queueDeviceCommand(

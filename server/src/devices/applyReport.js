@@ -29,7 +29,9 @@ async function settleReportedCommand(transaction, device, report) {
 }
 
 function canTriggerRules(transaction, { report, cause }) {
-    const isRecent = transaction.now - new Date(report.reportedAt) <= MAX_RULE_TRIGGER_AGE_MS;
+    // A report from a fast clock has an unknown age.
+    const isRecent =
+        Math.abs(transaction.now - new Date(report.reportedAt)) <= MAX_RULE_TRIGGER_AGE_MS;
     return isRecent && !report.isSnapshot && !report.faultType && cause.source !== 'rule';
 }
 

@@ -8,13 +8,13 @@ import { MINUTE_MS } from '../time.js';
 const MAX_DISARM_DELAY_MS = 15 * MINUTE_MS;
 
 /** Returns the ids of the devices that a member or a rule has commanded since `at`. */
-async function findCommandedDeviceIds({ client, site }, at) {
+async function findCommandedDeviceIds({ client, site, now }, at) {
     const commands = await queryRows(
         client,
         `SELECT device_id FROM commands
-         WHERE site_id = $1 AND created_at > $2
-           AND status IN ('sent', 'confirmed') AND cause ->> 'source' <> 'schedule'`,
-        [site.id, at],
+         WHERE site_id = $1 AND created_at > $2 AND cause ->> 'source' <> 'schedule'
+           AND (status = 'confirmed' OR status = 'sent' AND deadline_at > $3)`,
+        [site.id, at, now],
     );
     return commands.map(({ deviceId }) => deviceId);
 }

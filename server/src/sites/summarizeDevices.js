@@ -1,11 +1,14 @@
 import { maxBy } from 'lodash-es';
 import { isEntrance, isRecorder, isStateKnown } from '../devices/deviceTypes.js';
 
+// While a device's reports are being skipped, its stored state can be wrong.
+const isStateCurrent = (device) => isStateKnown(device) && !device.reportsLimitedUntil;
+
 function getCctvState(recorders) {
     const pendingActions = recorders.map((recorder) => recorder.pendingCommand?.action);
     if (pendingActions.includes('disarm')) return 'disarming';
     if (pendingActions.includes('arm')) return 'arming';
-    if (recorders.length === 0 || !recorders.every(isStateKnown)) return 'unknown';
+    if (recorders.length === 0 || !recorders.every(isStateCurrent)) return 'unknown';
     return recorders.every((recorder) => recorder.state === 'armed') ? 'armed' : 'disarmed';
 }
 
@@ -19,12 +22,12 @@ export function summarizeDevices(devices) {
         cctvCause: lastChangedRecorder?.stateCause ?? null,
         cctvCount: recorders.length,
         armedCctvCount: recorders.filter(
-            (device) => isStateKnown(device) && device.state === 'armed',
+            (device) => isStateCurrent(device) && device.state === 'armed',
         ).length,
         entranceCount: entrances.length,
         openEntranceCount: entrances.filter((device) => device.state === 'open').length,
         closedEntranceCount: entrances.filter(
-            (device) => isStateKnown(device) && device.state === 'closed',
+            (device) => isStateCurrent(device) && device.state === 'closed',
         ).length,
     };
 }

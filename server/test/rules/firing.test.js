@@ -145,6 +145,7 @@ test('a retained open report at start leaves the site armed', async () => {
 const NON_TRIGGERING_REPORT_FIELDS = {
     'a snapshot after a reconnect': { isSnapshot: true },
     'a report from five hours ago': { reportedAt: '2027-01-11T07:00:00Z' },
+    'a report from a clock that is an hour fast': { reportedAt: '2027-01-11T13:00:00Z' },
     'a forced lock': { faultType: 'forced' },
 };
 

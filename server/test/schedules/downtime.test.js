@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { runSchedules } from '../../src/schedules/runSchedules.js';
 import { pairDevice, readSite } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 import {
@@ -49,6 +50,17 @@ test('a missed arm does not run after a member has disarmed', async () => {
     await disarmManually(site, '2027-01-11T18:10Z');
 
     assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), []);
+});
+
+test('an unanswered disarm past its deadline does not cancel a missed arm', async () => {
+    const site = await createScheduledSite(server, MONDAY_ARM);
+    server.setTime('2027-01-11T18:10Z');
+    await site.admin.post(`${site.path}/cctv-commands`, { action: 'disarm' });
+    server.setTime('2027-01-11T18:20Z');
+
+    await runSchedules(server.context);
+
+    assert.deepEqual(await server.deviceNetwork.getActions(site.recorder), ['disarm', 'arm']);
 });
 
 test('a command to one recorder does not cancel the missed arm of another', async () => {

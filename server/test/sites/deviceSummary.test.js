@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { startReportLimit } from '../../src/devices/reportLimit.js';
+import { changeSite } from '../../src/sites/changeSite.js';
 import { createSite, pairDevice, readSite } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -32,6 +34,17 @@ test('a site is unknown while one of its recorders has not reported', async () =
     const site = await createSite(server);
     await pairDevice(server, site, { type: 'cctv', state: 'armed' });
     await pairDevice(server, site, { type: 'cctv' });
+
+    assert.equal((await readSite(site)).cctvState, 'unknown');
+});
+
+test("a site is unknown while its recorder's reports are being skipped", async () => {
+    const site = await createSite(server);
+    const { serial } = await pairDevice(server, site, { type: 'cctv', state: 'armed' });
+
+    await changeSite(server.context, site.id, (transaction) =>
+        startReportLimit(transaction, serial),
+    );
 
     assert.equal((await readSite(site)).cctvState, 'unknown');
 });
