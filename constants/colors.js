@@ -23,7 +23,6 @@ export const COLORS = {
     error: '#FF6B68',
     warning: '#FFB547',
     neutral: '#9199BA',
-    transparent: 'transparent',
 };
 
 export const ACTION_GRADIENT = ['#602FBE', '#8947CA'];

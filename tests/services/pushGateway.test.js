@@ -35,10 +35,10 @@ async function registerGateway({ granted = true } = {}) {
     return { gateway, realtime, handler, registration };
 }
 
-test('the handshake carries the token and asks for no replay', async () => {
+test('the handshake carries the token and asks for alerts only', async () => {
     const { realtime } = await registerGateway();
 
-    expect(realtime.handshakes).toEqual([{ token: 'test-token' }]);
+    expect(realtime.handshakes).toEqual([{ token: 'test-token', isAlertsOnly: true }]);
 });
 
 test('only a pushed alert becomes a notification', async () => {
