@@ -17,8 +17,9 @@ function describeUnknownState(recorders) {
 
 function describeState(site, recorders, now) {
     if (site.cctvCount === 0) return 'No recorder paired';
-    if (site.cctvState === 'arming' || site.cctvState === 'disarming')
+    if (site.cctvState === 'arming' || site.cctvState === 'disarming') {
         return 'Waiting for the recorder';
+    }
     if (site.cctvState === 'unknown') return describeUnknownState(recorders);
     return joinParts(
         `Since ${formatPastTime(site.cctvChangedAt, site.timeZone, now)}`,
@@ -34,7 +35,11 @@ export default function CctvCaption({ site }) {
     );
 
     return (
-        <AppText variant="caption" color={failureMessage ? COLORS.warning : COLORS.secondaryText}>
+        <AppText
+            variant="caption"
+            color={failureMessage ? COLORS.warning : COLORS.secondaryText}
+            numberOfLines={3}
+        >
             {failureMessage ?? describeState(site, recorders, now)}
         </AppText>
     );

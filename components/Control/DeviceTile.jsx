@@ -30,7 +30,7 @@ function DeviceTile({ siteId, deviceId }) {
                 >
                     <IconBadge icon={icon} color={color} />
                     <View style={styles.text}>
-                        <AppText variant="bodyStrong" numberOfLines={2}>
+                        <AppText variant="bodyStrong" numberOfLines={3}>
                             {device.name}
                         </AppText>
                         <AppText variant="captionStrong" color={color}>

@@ -38,7 +38,7 @@ export default function DeviceControl({ device, isSmall = false }) {
     }
     const action = getNextAction(device);
     const handleCommand = () => dispatch(commandRequested({ siteId, deviceId, action }));
-    if (action === 'open')
+    if (action === 'open') {
         return (
             <LockSlider
                 lockName={name}
@@ -47,6 +47,7 @@ export default function DeviceControl({ device, isSmall = false }) {
                 onOpen={handleCommand}
             />
         );
+    }
 
     const { label } = ACTIONS[action];
     return (

@@ -24,8 +24,9 @@ function getWarning({ faultType, battery }) {
 /** The most urgent thing to know about a device besides its state, if there is one. */
 export default function DeviceNote({ device, isCentered = false }) {
     const failureMessage = useSelector((state) => selectCommandFailure(state, device.id));
-    if (device.isOffline && device.lastSeen)
+    if (device.isOffline && device.lastSeen) {
         return <LastKnownState device={device} isCentered={isCentered} />;
+    }
 
     const warning = failureMessage ?? getWarning(device);
     if (!warning) return null;

@@ -36,8 +36,9 @@ const ACTION_CLAUSE = {
 
 /** Returns a warning for a rule with which a stranger could disarm the site or open a lock. */
 function getWarning(triggerDevice, { triggerEvent, action }) {
-    if (!triggerDevice || triggerEvent !== 'open' || !['disarm', 'open'].includes(action))
+    if (!triggerDevice || triggerEvent !== 'open' || !['disarm', 'open'].includes(action)) {
         return null;
+    }
     const warning = `Anyone who opens ${triggerDevice.name} sets this off, even an intruder.`;
     return isLock(triggerDevice) ? `${warning} A member or code is the safer trigger.` : warning;
 }

@@ -15,8 +15,9 @@ export default function SiteListPlaceholder() {
     const areSitesLoaded = useSelector(selectAreSitesLoaded);
     const isOffline = useSelector(selectIsOffline);
 
-    if (!areSitesLoaded && isOffline)
+    if (!areSitesLoaded && isOffline) {
         return <ErrorState subject="your sites" onRetry={() => dispatch(reconnectRequested())} />;
+    }
     if (!areSitesLoaded) return <Skeleton itemCount={4} itemHeight={104} />;
     if (!user.canCreateSites) {
         return (

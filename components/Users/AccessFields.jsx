@@ -19,8 +19,9 @@ function KeyholderFields({ control, siteId }) {
     const areLocksLoaded = useSelector((state) => selectAreDevicesLoaded(state, siteId));
     const { field: canArm } = useController({ control, name: 'canArm' });
     const { field: lockIds, fieldState } = useController({ control, name: 'lockIds' });
-    if (!areLocksLoaded)
+    if (!areLocksLoaded) {
         return <DevicePlaceholder siteId={siteId} subject="the locks" itemCount={2} />;
+    }
 
     function handleLockChange(lockId, isAllowed) {
         const isSelected = (id) => (id === lockId ? isAllowed : lockIds.value.includes(id));

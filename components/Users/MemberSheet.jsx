@@ -19,8 +19,9 @@ function RemoveMemberButton({ site, member, revocations, onRemove }) {
 
     async function handleConfirm() {
         const request = removeMember({ siteId: site.id, memberId: member.id });
-        if (await runAction(request, isSelf ? `You left ${site.name}` : `${displayName} removed`))
+        if (await runAction(request, isSelf ? `You left ${site.name}` : `${displayName} removed`)) {
             onRemove();
+        }
     }
 
     return (

@@ -22,11 +22,11 @@ test('events', async ({ phone, page }) => {
     await capture(phone, 'events-offline');
 });
 
-test('events while loading and after a failure', async ({ phone }) => {
+test('events while loading and after a failure', async ({ phone, stack }) => {
     await phone.signIn('admin');
     await captureLoadingAndError(phone, {
         name: 'events',
-        url: '**/events?*',
+        url: `${stack.apiUrl}/events*`,
         openScreen: () => phone.openTab('Events'),
     });
     await expect(phone.page.getByRole('listitem').first()).toBeVisible();

@@ -15,8 +15,9 @@ export default function AccessCodesScreen() {
     const site = useSite();
     const isOnline = useSelector(selectIsOnline);
     const [isGenerating, setIsGenerating] = useState(false);
-    if (!site.permissions.canManageAccessCodes)
+    if (!site.permissions.canManageAccessCodes) {
         return <NotPermittedScreen title="Access codes" subtitle={site.name} />;
+    }
 
     const handleGenerate = () => setIsGenerating(true);
     const header = (

@@ -13,8 +13,9 @@ export default function EditSiteScreen() {
     const runAction = useApiAction();
     const [updateSite] = useUpdateSiteMutation();
     const [deleteSite] = useDeleteSiteMutation();
-    if (!site.permissions.canEditSite)
+    if (!site.permissions.canEditSite) {
         return <NotPermittedScreen title="Edit site" subtitle={site.name} />;
+    }
 
     async function handleSubmit(values) {
         await updateSite({ siteId: site.id, ...values }).unwrap();

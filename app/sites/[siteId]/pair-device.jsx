@@ -6,8 +6,9 @@ import { useSite } from '../../../hooks/useSite';
 
 export default function PairDeviceScreen() {
     const site = useSite();
-    if (!site.permissions.canManageDevices)
+    if (!site.permissions.canManageDevices) {
         return <NotPermittedScreen title="Pair device" subtitle={site.name} />;
+    }
 
     return (
         <Screen header={<StackHeader title="Pair device" subtitle={site.name} />}>

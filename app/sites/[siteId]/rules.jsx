@@ -14,8 +14,9 @@ export default function RulesScreen() {
     const site = useSite();
     const devices = useSiteDevices(site.id);
     const sheet = useItemSheet();
-    if (!site.permissions.canManageRules)
+    if (!site.permissions.canManageRules) {
         return <NotPermittedScreen title="Rules" subtitle={site.name} />;
+    }
 
     const hasEnoughDevices = listTriggerDevices(devices).length > 0;
     const handleAdd = () => sheet.open(null);

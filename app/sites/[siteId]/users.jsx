@@ -10,8 +10,9 @@ import { useSite } from '../../../hooks/useSite';
 export default function UsersScreen() {
     const site = useSite();
     const [isInviting, setIsInviting] = useState(false);
-    if (!site.permissions.canManageMembers)
+    if (!site.permissions.canManageMembers) {
         return <NotPermittedScreen title="Users" subtitle={site.name} />;
+    }
 
     const handleInvite = () => setIsInviting(true);
     const inviteButton = (
