@@ -32,6 +32,10 @@ export async function buildApp(context, extraPlugins = []) {
     app.decorate('context', context);
 
     await app.register(helmet);
+    // A phone's HTTP cache would keep states and access codes on its disk.
+    app.addHook('onRequest', async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+    });
     for (const plugin of extraPlugins) await app.register(plugin);
     await app.register(errors);
     await app.register(jsonParser);

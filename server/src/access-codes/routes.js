@@ -34,7 +34,7 @@ export default async function registerAccessCodeRoutes(app) {
             const record = await request.changeSite((transaction, { cause }) =>
                 generateCode(transaction, request.body, cause),
             );
-            return reply.code(201).header('cache-control', 'no-store').send(record);
+            return reply.code(201).send(record);
         },
     });
 

@@ -9,7 +9,6 @@ import { createLiveViewToken, verifyLiveViewToken } from './tokens.js';
 
 // `x-accel-buffering` stops nginx from buffering the video.
 const STREAM_HEADERS = {
-    'cache-control': 'no-store',
     'x-accel-buffering': 'no',
     connection: 'close',
 };
@@ -59,7 +58,6 @@ export default async function registerLiveViewRoutes(app) {
             const { site } = await authorizeToken(request.query.token);
             return reply
                 .type('text/html; charset=utf-8')
-                .header('cache-control', 'no-store')
                 .header('content-security-policy', PLAYER_CONTENT_SECURITY_POLICY)
                 .send(renderPlayerPage(site.name));
         },
