@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import AppText from '../components/AppText';
 import BrandMark from '../components/BrandMark';
 import Button from '../components/Button';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
+import StyledText from '../components/StyledText';
 import { COLORS } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { selectIsSigningIn, selectSignInError, signInRequested } from '../store/session/slice';
@@ -20,12 +20,12 @@ export default function SignInScreen() {
             <ScrollContent gap={16}>
                 <View style={styles.introduction}>
                     <BrandMark size={96} borderRadius={RADII.sheet} />
-                    <AppText role="heading" variant="display" style={styles.name}>
+                    <StyledText role="heading" variant="display" style={styles.name}>
                         Palisade
-                    </AppText>
-                    <AppText variant="lead" color={COLORS.secondaryText}>
+                    </StyledText>
+                    <StyledText variant="lead" color={COLORS.secondaryText}>
                         Arm cameras, open gates and see who is on site, from anywhere.
-                    </AppText>
+                    </StyledText>
                 </View>
                 {errorMessage && (
                     <Notice
@@ -40,9 +40,9 @@ export default function SignInScreen() {
                     isLoading={isSigningIn}
                     onPress={() => dispatch(signInRequested())}
                 />
-                <AppText variant="small" color={COLORS.secondaryText} isCentered>
+                <StyledText variant="small" color={COLORS.secondaryText} isCentered>
                     Use the work account your invitation was sent to.
-                </AppText>
+                </StyledText>
             </ScrollContent>
         </Screen>
     );

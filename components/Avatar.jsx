@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { addAlpha } from '../utils/colors';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 function getInitials(name) {
     const words = name.trim().split(/\s+/).slice(0, 2);
@@ -15,9 +15,9 @@ function getInitials(name) {
 export default function Avatar({ name }) {
     return (
         <View style={styles.avatar} aria-hidden>
-            <AppText variant="captionStrong" color={COLORS.actionText} allowFontScaling={false}>
+            <StyledText variant="captionStrong" color={COLORS.actionText} allowFontScaling={false}>
                 {getInitials(name)}
-            </AppText>
+            </StyledText>
         </View>
     );
 }

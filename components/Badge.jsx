@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../constants/layout';
 import { addAlpha } from '../utils/colors';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 export default function Badge({ label, color }) {
     return (
         <View style={[styles.badge, { backgroundColor: addAlpha(color, 0.12) }]}>
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <AppText variant="smallStrong" color={color}>
+            <StyledText variant="smallStrong" color={color}>
                 {label}
-            </AppText>
+            </StyledText>
         </View>
     );
 }

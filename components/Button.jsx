@@ -3,8 +3,8 @@ import { COLORS } from '../constants/colors';
 import { RADII, TOUCH_TARGET } from '../constants/layout';
 import { getTintedSurface } from '../utils/colors';
 import ActionGradient from './ActionGradient';
-import AppText from './AppText';
 import Icon from './Icon';
+import StyledText from './StyledText';
 import Touchable from './Touchable';
 
 const CONTENT_COLORS = {
@@ -38,14 +38,14 @@ export default function Button({
             {variant === 'primary' && <ActionGradient />}
             {isLoading && <ActivityIndicator color={color} aria-hidden />}
             {icon && !isLoading && <Icon name={icon} size={isSmall ? 16 : 18} color={color} />}
-            <AppText
+            <StyledText
                 variant={isSmall ? 'bodyStrong' : 'subtitle'}
                 color={color}
                 isCentered
                 style={styles.label}
             >
                 {label}
-            </AppText>
+            </StyledText>
         </Touchable>
     );
 }

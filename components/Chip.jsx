@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { RADII, TOUCH_TARGET } from '../constants/layout';
 import { addAlpha } from '../utils/colors';
-import AppText from './AppText';
 import Icon from './Icon';
+import StyledText from './StyledText';
 import Touchable from './Touchable';
 
 /** @param role radio, checkbox or button */
@@ -27,14 +27,14 @@ export default function Chip({
         >
             <View style={[styles.chip, isSelected && styles.selected]}>
                 {icon && <Icon name={icon} size={16} color={color} />}
-                <AppText
+                <StyledText
                     variant="captionStrong"
                     color={color}
                     numberOfLines={1}
                     style={styles.label}
                 >
                     {label}
-                </AppText>
+                </StyledText>
                 {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
             </View>
         </Touchable>

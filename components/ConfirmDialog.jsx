@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { COLORS } from '../constants/colors';
 import { GAP, GUTTER, RADII } from '../constants/layout';
-import AppText from './AppText';
 import Button from './Button';
 import Overlay from './Overlay';
+import StyledText from './StyledText';
 
 function DialogPanel({
     progress,
@@ -29,12 +29,12 @@ function DialogPanel({
                 onAccessibilityEscape={onClose}
                 style={[styles.panel, fadeStyle]}
             >
-                <AppText role="heading" variant="title">
+                <StyledText role="heading" variant="title">
                     {title}
-                </AppText>
-                <AppText color={COLORS.secondaryText} style={styles.message}>
+                </StyledText>
+                <StyledText color={COLORS.secondaryText} style={styles.message}>
                     {message}
-                </AppText>
+                </StyledText>
                 <Button
                     label={confirmLabel}
                     variant={isDestructive ? 'destructive' : 'primary'}

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { addAlpha } from '../utils/colors';
-import AppText from './AppText';
 import Icon from './Icon';
+import StyledText from './StyledText';
 
 /** `children` hold the action that resolves the state. */
 export default function EmptyState({ icon, title, message, color = COLORS.actionText, children }) {
@@ -15,12 +15,12 @@ export default function EmptyState({ icon, title, message, color = COLORS.action
                     <Icon name={icon} size={46} color={color} />
                 </View>
             </View>
-            <AppText role="heading" variant="title" isCentered style={styles.title}>
+            <StyledText role="heading" variant="title" isCentered style={styles.title}>
                 {title}
-            </AppText>
-            <AppText color={COLORS.secondaryText} isCentered style={styles.message}>
+            </StyledText>
+            <StyledText color={COLORS.secondaryText} isCentered style={styles.message}>
                 {message}
-            </AppText>
+            </StyledText>
             {children && <View style={styles.action}>{children}</View>}
         </View>
     );

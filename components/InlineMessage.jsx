@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
-import AppText from './AppText';
 import Icon from './Icon';
+import StyledText from './StyledText';
 
 export default function InlineMessage({
     icon,
@@ -12,9 +12,9 @@ export default function InlineMessage({
     return (
         <View style={styles.row} {...viewProps}>
             <Icon name={icon} size={15} color={color} style={styles.icon} />
-            <AppText variant="caption" color={color} style={styles.text}>
+            <StyledText variant="caption" color={color} style={styles.text}>
                 {children}
-            </AppText>
+            </StyledText>
         </View>
     );
 }

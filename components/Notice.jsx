@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { getTintedSurface } from '../utils/colors';
-import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
+import StyledText from './StyledText';
 
 /** A tinted card that explains a condition. `children` hold its actions. */
 export default function Notice({ title, message, icon, color = COLORS.warning, children }) {
@@ -11,13 +11,13 @@ export default function Notice({ title, message, icon, color = COLORS.warning, c
         <Card style={[styles.card, getTintedSurface(color)]}>
             {icon && <Icon name={icon} size={18} color={color} style={styles.icon} />}
             <View style={styles.text}>
-                <AppText variant="rowTitle" color={color}>
+                <StyledText variant="rowTitle" color={color}>
                     {title}
-                </AppText>
+                </StyledText>
                 {Boolean(message) && (
-                    <AppText variant="caption" color={COLORS.secondaryText}>
+                    <StyledText variant="caption" color={COLORS.secondaryText}>
                         {message}
-                    </AppText>
+                    </StyledText>
                 )}
                 {children}
             </View>

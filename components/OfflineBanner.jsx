@@ -5,17 +5,17 @@ import { OFFLINE_MESSAGE } from '../constants/connection';
 import { GAP, GUTTER, RADII } from '../constants/layout';
 import { selectIsOffline } from '../store/connection/slice';
 import { getTintedSurface } from '../utils/colors';
-import AppText from './AppText';
 import Icon from './Icon';
+import StyledText from './StyledText';
 
 export default function OfflineBanner() {
     if (!useSelector(selectIsOffline)) return null;
     return (
         <View role="alert" style={styles.banner}>
             <Icon name="wifi-off" size={16} color={COLORS.warning} />
-            <AppText variant="captionStrong" color={COLORS.warning} style={styles.text}>
+            <StyledText variant="captionStrong" color={COLORS.warning} style={styles.text}>
                 {OFFLINE_MESSAGE}
-            </AppText>
+            </StyledText>
         </View>
     );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
-import AppText from './AppText';
 import { fieldStyles } from './fieldStyles';
 import Icon from './Icon';
+import StyledText from './StyledText';
 import Touchable from './Touchable';
 
 /** A field whose value is chosen elsewhere, in a sheet or a picker that `onPress` opens. */
@@ -22,10 +22,10 @@ export default function PickerField({
             {...touchableProps}
         >
             <View style={styles.text}>
-                <AppText variant="small" color={COLORS.secondaryText}>
+                <StyledText variant="small" color={COLORS.secondaryText}>
                     {label}
-                </AppText>
-                <AppText variant="bodyStrong">{valueText}</AppText>
+                </StyledText>
+                <StyledText variant="bodyStrong">{valueText}</StyledText>
             </View>
             {icon && <Icon name={icon} size={18} color={COLORS.label} />}
         </Touchable>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
-import AppText from './AppText';
 import Icon from './Icon';
 import IconBadge from './IconBadge';
+import StyledText from './StyledText';
 import Touchable from './Touchable';
 
 /** A pressable row ends in a chevron unless it has its own `trailing` element. */
@@ -22,11 +22,11 @@ export default function Row({
         <>
             {icon ? <IconBadge icon={icon} color={iconColor} /> : leading}
             <View style={styles.text}>
-                <AppText variant="rowTitle">{title}</AppText>
+                <StyledText variant="rowTitle">{title}</StyledText>
                 {Boolean(subtitle) && (
-                    <AppText variant="caption" color={COLORS.secondaryText}>
+                    <StyledText variant="caption" color={COLORS.secondaryText}>
                         {subtitle}
-                    </AppText>
+                    </StyledText>
                 )}
                 {children}
             </View>

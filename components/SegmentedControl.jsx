@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { RADII, TOUCH_TARGET } from '../constants/layout';
-import AppText from './AppText';
+import StyledText from './StyledText';
 import Touchable from './Touchable';
 
 /** A single choice among two or three `options`: `{ value, label }`. */
@@ -19,12 +19,12 @@ export default function SegmentedControl({ label, options, value, onChange, disa
                         onPress={() => onChange(option.value)}
                         style={[styles.segment, isSelected && styles.selected]}
                     >
-                        <AppText
+                        <StyledText
                             variant="bodyStrong"
                             color={isSelected ? COLORS.onAction : COLORS.text}
                         >
                             {option.label}
-                        </AppText>
+                        </StyledText>
                     </Touchable>
                 );
             })}

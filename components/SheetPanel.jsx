@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLORS } from '../constants/colors';
 import { GUTTER, KEYBOARD_CLEARANCE, RADII } from '../constants/layout';
-import AppText from './AppText';
 import IconButton from './IconButton';
+import StyledText from './StyledText';
 
 const CLOSE_DISTANCE = 90;
 const CLOSE_VELOCITY = 800;
@@ -61,17 +61,17 @@ export default function SheetPanel({ progress, title, subtitle, hasOwnList, onCl
                         <View style={styles.handle} />
                         <View style={styles.titleRow}>
                             <View style={styles.fill}>
-                                <AppText role="heading" variant="title" numberOfLines={2}>
+                                <StyledText role="heading" variant="title" numberOfLines={2}>
                                     {title}
-                                </AppText>
+                                </StyledText>
                                 {subtitle && (
-                                    <AppText
+                                    <StyledText
                                         variant="caption"
                                         color={COLORS.secondaryText}
                                         numberOfLines={2}
                                     >
                                         {subtitle}
-                                    </AppText>
+                                    </StyledText>
                                 )}
                             </View>
                             <IconButton icon="x" label="Close sheet" onPress={onClose} />

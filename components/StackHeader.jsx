@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { GAP, GUTTER, TOUCH_TARGET } from '../constants/layout';
-import AppText from './AppText';
 import IconButton from './IconButton';
+import StyledText from './StyledText';
 
 /** `action` is the `IconButton` on the right. */
 export default function StackHeader({ title, subtitle, action }) {
@@ -11,18 +11,18 @@ export default function StackHeader({ title, subtitle, action }) {
         <View style={styles.header}>
             <IconButton icon="arrow-left" label="Back" onPress={() => router.back()} />
             <View style={styles.text}>
-                <AppText role="heading" variant="header" isCentered numberOfLines={1}>
+                <StyledText role="heading" variant="header" isCentered numberOfLines={1}>
                     {title}
-                </AppText>
+                </StyledText>
                 {subtitle && (
-                    <AppText
+                    <StyledText
                         variant="small"
                         color={COLORS.secondaryText}
                         isCentered
                         numberOfLines={1}
                     >
                         {subtitle}
-                    </AppText>
+                    </StyledText>
                 )}
             </View>
             <View style={styles.action}>{action}</View>

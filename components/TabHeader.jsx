@@ -1,20 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { GAP, GUTTER } from '../constants/layout';
-import AppText from './AppText';
+import StyledText from './StyledText';
 
 export default function TabHeader({ title, overline, children }) {
     return (
         <View style={styles.header}>
             <View style={styles.text}>
                 {overline && (
-                    <AppText variant="caption" color={COLORS.secondaryText} numberOfLines={1}>
+                    <StyledText variant="caption" color={COLORS.secondaryText} numberOfLines={1}>
                         {overline}
-                    </AppText>
+                    </StyledText>
                 )}
-                <AppText role="heading" variant="headline" numberOfLines={1}>
+                <StyledText
+                    role="heading"
+                    variant="headline"
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                >
                     {title}
-                </AppText>
+                </StyledText>
             </View>
             {children}
         </View>

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { TOUCH_TARGET } from '../constants/layout';
-import AppText from './AppText';
+import StyledText from './StyledText';
 import Touchable from './Touchable';
 
 export default function TextButton({ label, color = COLORS.actionText, style, ...touchableProps }) {
     return (
         <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
-            <AppText variant="bodyStrong" color={color}>
+            <StyledText variant="bodyStrong" color={color}>
                 {label}
-            </AppText>
+            </StyledText>
         </Touchable>
     );
 }

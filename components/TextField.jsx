@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { COLORS } from '../constants/colors';
-import AppText from './AppText';
 import FieldError from './FieldError';
 import { fieldStyles, INPUT_APPEARANCE_PROPS } from './fieldStyles';
+import StyledText from './StyledText';
 
 /** A labelled input for the field `name` of a react-hook-form. */
 export default function TextField({ control, name, rules, label, hint, ...inputProps }) {
@@ -32,9 +32,9 @@ export default function TextField({ control, name, rules, label, hint, ...inputP
                     error && fieldStyles.invalid,
                 ]}
             >
-                <AppText variant="small" color={COLORS.secondaryText} aria-hidden>
+                <StyledText variant="small" color={COLORS.secondaryText} aria-hidden>
                     {label}
-                </AppText>
+                </StyledText>
                 <TextInput
                     ref={inputRef}
                     aria-label={label}
@@ -49,9 +49,9 @@ export default function TextField({ control, name, rules, label, hint, ...inputP
             </Pressable>
             <FieldError message={error?.message} />
             {hint && !error && (
-                <AppText variant="caption" color={COLORS.secondaryText}>
+                <StyledText variant="caption" color={COLORS.secondaryText}>
                     {hint}
-                </AppText>
+                </StyledText>
             )}
         </View>
     );

@@ -8,8 +8,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { COLORS } from '../constants/colors';
 import { RADII, TAB_DISC_SIZE } from '../constants/layout';
 import { selectToast, toastExpired } from '../store/toast/slice';
-import AppText from './AppText';
 import IconBadge from './IconBadge';
+import StyledText from './StyledText';
 
 const TONES = {
     success: { icon: 'check', color: COLORS.secure, durationMs: 3000 },
@@ -47,11 +47,11 @@ export default function Toast() {
                 >
                     <IconBadge icon={TONES[toast.tone].icon} color={TONES[toast.tone].color} />
                     <View style={styles.text}>
-                        <AppText variant="bodyStrong">{toast.title}</AppText>
+                        <StyledText variant="bodyStrong">{toast.title}</StyledText>
                         {toast.message && (
-                            <AppText variant="caption" color={COLORS.secondaryText}>
+                            <StyledText variant="caption" color={COLORS.secondaryText}>
                                 {toast.message}
-                            </AppText>
+                            </StyledText>
                         )}
                     </View>
                 </Animated.View>

@@ -73,10 +73,10 @@ export const ALERT_TYPES = {
     },
 };
 
-/** In Settings these have their own switch, and the other types are in `ALERT_GROUPS`. */
+/** In Settings these have their own switch, and the other types are in `ALERT_CATEGORIES`. */
 export const MAIN_ALERT_TYPES = ['flood', 'entranceOpened'];
 
-export const ALERT_GROUPS = [
+export const ALERT_CATEGORIES = [
     {
         label: 'Gates and locks',
         icon: 'lock-outline',

@@ -9,6 +9,7 @@ export const createSocketAction = (name) => createAction(`socket/${name}`, prepa
 export const replayEnded = createSocketAction('replay:end');
 export const siteStateReceived = createSocketAction('site:cctv');
 export const siteRemoved = createSocketAction('site:removed');
+export const cameraChanged = createSocketAction('camera:changed');
 export const membershipChanged = createSocketAction('membership:changed');
 export const membershipRemoved = createSocketAction('membership:removed');
 export const deviceStateReceived = createSocketAction('device:state');

@@ -17,7 +17,7 @@ export function getTintedSurface(hexColor) {
     return { backgroundColor: addAlpha(hexColor, 0.11), borderColor: addAlpha(hexColor, 0.25) };
 }
 
-export function getStateColor(state, invertColours = false) {
+export function resolveStateColor(state, invertColours = false) {
     if (SECURE_STATES.includes(state)) return invertColours ? COLORS.open : COLORS.secure;
     if (OPEN_STATES.includes(state)) return invertColours ? COLORS.secure : COLORS.open;
     if (state === 'arming' || state === 'disarming') return COLORS.warning;

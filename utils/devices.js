@@ -1,5 +1,5 @@
 import { DEVICE_TYPES, STATE_LABELS } from '../constants/devices';
-import { getStateColor } from './colors';
+import { resolveStateColor } from './colors';
 
 export const isRecorder = ({ type }) => type === 'cctv';
 export const isLock = ({ type }) => type === 'padlock' || type === 'keybox';
@@ -13,10 +13,10 @@ export function getDeviceIcon(type, state) {
 /** An offline device is grey whatever it last reported. */
 export function getDeviceAppearance(device, invertColours) {
     const icon = getDeviceIcon(device.type, device.state);
-    if (device.isOffline) return { icon, color: getStateColor('unknown'), label: 'Offline' };
+    if (device.isOffline) return { icon, color: resolveStateColor('unknown'), label: 'Offline' };
     return {
         icon,
-        color: getStateColor(device.state, invertColours),
+        color: resolveStateColor(device.state, invertColours),
         label: device.state === 'unknown' ? 'Not heard from yet' : STATE_LABELS[device.state],
     };
 }
@@ -25,7 +25,7 @@ export function getCctvAppearance(site) {
     const isMixed = site.cctvState === 'disarmed' && site.armedCctvCount > 0;
     return {
         icon: getDeviceIcon('cctv', site.cctvState),
-        color: getStateColor(site.cctvState, site.invertColours),
+        color: resolveStateColor(site.cctvState, site.invertColours),
         label: isMixed
             ? `${site.armedCctvCount} of ${site.cctvCount} armed`
             : STATE_LABELS[site.cctvState],

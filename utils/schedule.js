@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { ACTIONS } from '../constants/devices';
-import { getStateColor } from './colors';
+import { resolveStateColor } from './colors';
 import { getDeviceIcon } from './devices';
 import { joinParts } from './text';
 import { formatForeignTimeZone } from './time';
@@ -37,7 +37,7 @@ export function formatOccurrenceTime(instant, timeZone, now) {
 
 export function getActionAppearance(action, invertColours) {
     const { state } = ACTIONS[action];
-    return { icon: getDeviceIcon('cctv', state), color: getStateColor(state, invertColours) };
+    return { icon: getDeviceIcon('cctv', state), color: resolveStateColor(state, invertColours) };
 }
 
 /** Returns the amendment of the site's next event, if it has one, and then its skips. */

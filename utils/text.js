@@ -1,5 +1,5 @@
 export function formatCount(count, singular, plural = `${singular}s`) {
-    return `${count} ${count === 1 ? singular : plural}`;
+    return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
 }
 
 export function joinParts(...parts) {

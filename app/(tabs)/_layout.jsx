@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import TabBar from '../../components/TabBar';
+import FloatingTabBar from '../../components/FloatingTabBar';
 
 export default function TabsLayout() {
     return (
@@ -7,7 +7,7 @@ export default function TabsLayout() {
             initialRouteName="index"
             backBehavior="initialRoute"
             screenOptions={{ headerShown: false }}
-            tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+            tabBar={(tabBarProps) => <FloatingTabBar {...tabBarProps} />}
         >
             <Tabs.Screen name="events" />
             <Tabs.Screen name="index" />

@@ -12,10 +12,10 @@ import { formatPeriod, formatShareText } from '../../utils/accessCodes';
 import { getTintedSurface } from '../../utils/colors';
 import { joinParts } from '../../utils/text';
 import { formatForeignTimeZone } from '../../utils/time';
-import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
 import InlineMessage from '../InlineMessage';
+import StyledText from '../StyledText';
 
 // Shown during the closing animation, when the code has already been cleared.
 const MASKED_CODE = '••••••••';
@@ -44,7 +44,7 @@ export default function GeneratedCode({ site, accessCode, onExport }) {
     return (
         <>
             <Card style={styles.card}>
-                <AppText
+                <StyledText
                     variant={isCompact ? 'headline' : 'display'}
                     aria-label={`Code ${[...code].join(' ')}`}
                     isTabular
@@ -53,13 +53,13 @@ export default function GeneratedCode({ site, accessCode, onExport }) {
                     style={styles.code}
                 >
                     {code.slice(0, 4)} {code.slice(4)}
-                </AppText>
-                <AppText variant="caption" color={COLORS.secondaryText} isCentered>
+                </StyledText>
+                <StyledText variant="caption" color={COLORS.secondaryText} isCentered>
                     {joinParts(
                         formatPeriod(accessCode, site.timeZone, now),
                         formatForeignTimeZone(accessCode.validFrom, site.timeZone),
                     )}
-                </AppText>
+                </StyledText>
             </Card>
             <InlineMessage icon="eye-off">
                 You won’t see this code again after closing.

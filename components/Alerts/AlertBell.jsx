@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
 import { useListAlertsQuery } from '../../store/alerts/endpoints';
-import AppText from '../AppText';
 import IconButton from '../IconButton';
+import StyledText from '../StyledText';
 
 const MAX_SHOWN_COUNT = 99;
 
@@ -19,9 +19,13 @@ export default function AlertBell() {
         >
             {alertCount > 0 && (
                 <View style={styles.badge}>
-                    <AppText variant="smallStrong" color={COLORS.screen} allowFontScaling={false}>
+                    <StyledText
+                        variant="smallStrong"
+                        color={COLORS.screen}
+                        allowFontScaling={false}
+                    >
                         {alertCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : alertCount}
-                    </AppText>
+                    </StyledText>
                 </View>
             )}
         </IconButton>

@@ -7,7 +7,7 @@ import { isRecorder } from '../../utils/devices';
 import { describeCause } from '../../utils/events/describeCause';
 import { joinParts } from '../../utils/text';
 import { formatPastTime } from '../../utils/time';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 
 function describeUnknownState(recorders) {
     if (recorders.some((recorder) => recorder.isOffline)) return 'The recorder is offline';
@@ -35,12 +35,12 @@ export default function CctvCaption({ site }) {
     );
 
     return (
-        <AppText
+        <StyledText
             variant="caption"
             color={failureMessage ? COLORS.warning : COLORS.secondaryText}
             numberOfLines={3}
         >
             {failureMessage ?? describeState(site, recorders, now)}
-        </AppText>
+        </StyledText>
     );
 }

@@ -9,9 +9,9 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectRequestedAction } from '../../store/commands/slice';
 import { addAlpha } from '../../utils/colors';
 import { getCctvAppearance } from '../../utils/devices';
-import AppText from '../AppText';
 import NextEventLines from '../Schedule/NextEventLines';
 import StateRing from '../StateRing';
+import StyledText from '../StyledText';
 import CctvButtons from './CctvButtons';
 import CctvCaption from './CctvCaption';
 import OpenEntrances from './OpenEntrances';
@@ -40,10 +40,10 @@ export default function CctvCard({ site: reportedSite }) {
             <View style={styles.stateRow}>
                 <StateRing icon={icon} color={color} size={isCompact ? 72 : 96} />
                 <View style={styles.stateText}>
-                    <AppText variant="sectionLabel" color={COLORS.label}>
+                    <StyledText variant="sectionLabel" color={COLORS.label}>
                         CCTV
-                    </AppText>
-                    <AppText
+                    </StyledText>
+                    <StyledText
                         role="heading"
                         variant={
                             isCompact || label.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'
@@ -53,7 +53,7 @@ export default function CctvCard({ site: reportedSite }) {
                         adjustsFontSizeToFit
                     >
                         {label}
-                    </AppText>
+                    </StyledText>
                     <CctvCaption site={site} />
                 </View>
             </View>

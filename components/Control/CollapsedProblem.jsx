@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 import { GAP, TOUCH_TARGET } from '../../constants/layout';
 import { getTintedSurface } from '../../utils/colors';
 import { getProblemAppearance } from '../../utils/problems';
-import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
+import StyledText from '../StyledText';
 
 export default function CollapsedProblem({ problem, onExpand }) {
     const { icon, color } = getProblemAppearance(problem.kind);
@@ -16,9 +16,9 @@ export default function CollapsedProblem({ problem, onExpand }) {
             style={[styles.card, getTintedSurface(color)]}
         >
             <Icon name={icon} size={18} color={color} />
-            <AppText variant="captionStrong" color={color} style={styles.text}>
+            <StyledText variant="captionStrong" color={color} style={styles.text}>
                 {problem.message}
-            </AppText>
+            </StyledText>
             <Icon name="chevron-down" size={18} color={color} />
         </Card>
     );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useIsUpdating } from '../../hooks/useIsUpdating';
 import { useNow } from '../../hooks/useNow';
-import { selectConnectionStatus } from '../../store/connection/slice';
 import { joinParts } from '../../utils/text';
 import { formatForeignTimeZone, formatTime } from '../../utils/time';
 import IconButton from '../IconButton';
@@ -10,7 +9,7 @@ import SiteMenu from './SiteMenu';
 
 export default function ControlHeader({ site }) {
     const now = useNow();
-    const isConnecting = useSelector(selectConnectionStatus) === 'connecting';
+    const isUpdating = useIsUpdating(site.id);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const siteTime = joinParts(
         `Site time ${formatTime(now, site.timeZone)}`,
@@ -21,7 +20,7 @@ export default function ControlHeader({ site }) {
         <>
             <StackHeader
                 title={site.name}
-                subtitle={isConnecting ? 'Updating…' : siteTime}
+                subtitle={isUpdating ? 'Updating…' : siteTime}
                 action={
                     <IconButton
                         icon="sliders"

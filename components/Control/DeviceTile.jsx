@@ -6,11 +6,11 @@ import { TOUCH_TARGET } from '../../constants/layout';
 import { selectDevice } from '../../store/devices/slice';
 import { selectSite } from '../../store/sites/slice';
 import { getDeviceAppearance, isRecorder } from '../../utils/devices';
-import AppText from '../AppText';
 import Card from '../Card';
 import DeviceControl from '../Devices/DeviceControl';
 import DeviceNote from '../Devices/DeviceNote';
 import IconBadge from '../IconBadge';
+import StyledText from '../StyledText';
 import Touchable from '../Touchable';
 
 function DeviceTile({ siteId, deviceId }) {
@@ -30,12 +30,12 @@ function DeviceTile({ siteId, deviceId }) {
                 >
                     <IconBadge icon={icon} color={color} />
                     <View style={styles.text}>
-                        <AppText variant="bodyStrong" numberOfLines={3}>
+                        <StyledText variant="bodyStrong" numberOfLines={3}>
                             {device.name}
-                        </AppText>
-                        <AppText variant="captionStrong" color={color}>
+                        </StyledText>
+                        <StyledText variant="captionStrong" color={color}>
                             {label}
-                        </AppText>
+                        </StyledText>
                     </View>
                 </Touchable>
                 <DeviceNote device={device} />

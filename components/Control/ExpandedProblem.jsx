@@ -4,8 +4,8 @@ import { GAP } from '../../constants/layout';
 import { useNow } from '../../hooks/useNow';
 import { getProblemAppearance } from '../../utils/problems';
 import { formatPastTime } from '../../utils/time';
-import AppText from '../AppText';
 import Notice from '../Notice';
+import StyledText from '../StyledText';
 import ProblemRemedy from './ProblemRemedy';
 
 export default function ExpandedProblem({ site, problem }) {
@@ -17,9 +17,9 @@ export default function ExpandedProblem({ site, problem }) {
             {...getProblemAppearance(problem.kind)}
         >
             <View style={styles.footer}>
-                <AppText variant="caption" color={COLORS.secondaryText} style={styles.since}>
+                <StyledText variant="caption" color={COLORS.secondaryText} style={styles.since}>
                     {`Since ${formatPastTime(problem.since, site.timeZone, now)}`}
-                </AppText>
+                </StyledText>
                 <ProblemRemedy site={site} problem={problem} style={styles.remedy} />
             </View>
         </Notice>

@@ -1,5 +1,5 @@
 import { useSiteDevices } from '../../hooks/useSiteDevices';
-import { getStateColor } from '../../utils/colors';
+import { resolveStateColor } from '../../utils/colors';
 import InlineMessage from '../InlineMessage';
 
 const ENTRANCE_TYPES = ['padlock', 'contactSensor'];
@@ -21,7 +21,7 @@ export default function OpenEntrances({ site }) {
     if (entrances.length === 0) return null;
 
     return (
-        <InlineMessage icon="gate-open" color={getStateColor('open', site.invertColours)}>
+        <InlineMessage icon="gate-open" color={resolveStateColor('open', site.invertColours)}>
             {describeOpenEntrances(entrances.map(({ name }) => name))}
         </InlineMessage>
     );

@@ -4,8 +4,8 @@ import { COLORS } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectIsOnline } from '../../store/connection/slice';
-import AppText from '../AppText';
 import Icon from '../Icon';
+import StyledText from '../StyledText';
 import Touchable from '../Touchable';
 
 export default function QuickAction({ icon, label, onPress }) {
@@ -18,9 +18,9 @@ export default function QuickAction({ icon, label, onPress }) {
             style={[styles.action, isCompact && styles.compact]}
         >
             <Icon name={icon} size={22} color={COLORS.actionText} />
-            <AppText variant="smallStrong" isCentered={isCompact} style={styles.label}>
+            <StyledText variant="smallStrong" isCentered={isCompact} style={styles.label}>
                 {label}
-            </AppText>
+            </StyledText>
         </Touchable>
     );
 }

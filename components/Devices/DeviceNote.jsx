@@ -5,14 +5,14 @@ import { useNow } from '../../hooks/useNow';
 import { selectCommandFailure } from '../../store/commands/slice';
 import { capitalize } from '../../utils/text';
 import { formatAge } from '../../utils/time';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 
 function LastKnownState({ device, isCentered }) {
     const now = useNow();
     return (
-        <AppText variant="small" color={COLORS.secondaryText} isCentered={isCentered}>
+        <StyledText variant="small" color={COLORS.secondaryText} isCentered={isCentered}>
             {`${STATE_LABELS[device.state]} when last seen, ${formatAge(device.lastSeen, now)}`}
-        </AppText>
+        </StyledText>
     );
 }
 
@@ -31,8 +31,8 @@ export default function DeviceNote({ device, isCentered = false }) {
     const warning = failureMessage ?? getWarning(device);
     if (!warning) return null;
     return (
-        <AppText variant="small" color={COLORS.warning} isCentered={isCentered}>
+        <StyledText variant="small" color={COLORS.warning} isCentered={isCentered}>
             {warning}
-        </AppText>
+        </StyledText>
     );
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useGetDeviceQuery } from '../../store/devices/endpoints';
 import { getDeviceAppearance } from '../../utils/devices';
-import AppText from '../AppText';
 import StateRing from '../StateRing';
+import StyledText from '../StyledText';
 import DeviceControl from './DeviceControl';
 import DeviceNote from './DeviceNote';
 import DeviceReadings from './DeviceReadings';
@@ -20,18 +20,18 @@ export default function DeviceOverview({ site, device }) {
         <View style={styles.overview}>
             <View style={styles.state}>
                 {device.name.length > MAX_HEADER_NAME_LENGTH && (
-                    <AppText variant="subtitle" isCentered style={styles.name}>
+                    <StyledText variant="subtitle" isCentered style={styles.name}>
                         {device.name}
-                    </AppText>
+                    </StyledText>
                 )}
                 <StateRing icon={icon} color={color} size={120} />
-                <AppText
+                <StyledText
                     variant={device.state === 'unknown' ? 'title' : 'headline'}
                     color={color}
                     isCentered
                 >
                     {label}
-                </AppText>
+                </StyledText>
                 <DeviceNote device={device} isCentered />
             </View>
             <DeviceControl device={device} />

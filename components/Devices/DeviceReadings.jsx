@@ -4,9 +4,9 @@ import { LOW_BATTERY_PERCENT } from '../../constants/devices';
 import { useNow } from '../../hooks/useNow';
 import { capitalize } from '../../utils/text';
 import { formatAge } from '../../utils/time';
-import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
+import StyledText from '../StyledText';
 
 const NO_READING = '–';
 
@@ -33,10 +33,10 @@ function Reading({ label, icon, value, color = COLORS.actionText }) {
             style={styles.reading}
         >
             <Icon name={icon} color={color} style={styles.icon} />
-            <AppText variant="rowTitle">{value}</AppText>
-            <AppText variant="small" color={COLORS.secondaryText}>
+            <StyledText variant="rowTitle">{value}</StyledText>
+            <StyledText variant="small" color={COLORS.secondaryText}>
                 {label}
-            </AppText>
+            </StyledText>
         </Card>
     );
 }
@@ -46,7 +46,10 @@ export default function DeviceReadings({ device }) {
     return (
         <View style={styles.row}>
             <Reading label="Battery" {...describeBattery(device.battery)} />
-            <Reading label="Signal" {...describeSignal(device.signalStrength)} />
+            <Reading
+                label="Signal"
+                {...describeSignal(device.isOffline ? null : device.signalStrength)}
+            />
             <Reading
                 label="Last seen"
                 icon="clock-outline"

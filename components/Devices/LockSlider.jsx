@@ -11,9 +11,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { COLORS } from '../../constants/colors';
 import { RADII, TOUCH_TARGET } from '../../constants/layout';
 import ActionGradient from '../ActionGradient';
-import AppText from '../AppText';
 import ConfirmDialog from '../ConfirmDialog';
 import Icon from '../Icon';
+import StyledText from '../StyledText';
 import Touchable from '../Touchable';
 
 const OPEN_PROGRESS = 0.9;
@@ -70,14 +70,14 @@ export default function LockSlider({ lockName, isSmall = false, disabled = false
                         style={[styles.track, { height: thumbSize, paddingLeft: thumbSize }]}
                     >
                         <Animated.View style={labelStyle}>
-                            <AppText
+                            <StyledText
                                 variant={isSmall ? 'small' : 'body'}
                                 color={COLORS.secondaryText}
                                 numberOfLines={1}
                                 isCentered
                             >
                                 Slide to open
-                            </AppText>
+                            </StyledText>
                         </Animated.View>
                         <Animated.View
                             style={[

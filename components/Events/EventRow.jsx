@@ -7,8 +7,8 @@ import { selectSite } from '../../store/sites/slice';
 import { describeEvent } from '../../utils/events/describeEvent';
 import { joinParts } from '../../utils/text';
 import { formatForeignTimeZone, formatTime } from '../../utils/time';
-import AppText from '../AppText';
 import Row from '../Row';
+import StyledText from '../StyledText';
 
 const NEW_EVENT_AGE_MS = 5000;
 
@@ -24,9 +24,9 @@ function EventRow({ event, hasSiteName }) {
 
     const { title, cause, note, icon, color } = describeEvent(event, site);
     const time = (
-        <AppText variant="caption" color={COLORS.secondaryText} isTabular style={styles.time}>
+        <StyledText variant="caption" color={COLORS.secondaryText} isTabular style={styles.time}>
             {formatTime(event.at, site.timeZone)}
-        </AppText>
+        </StyledText>
     );
     const subtitle = joinParts(
         cause,
@@ -46,9 +46,9 @@ function EventRow({ event, hasSiteName }) {
                 trailing={time}
             >
                 {Boolean(note) && (
-                    <AppText variant="caption" color={color}>
+                    <StyledText variant="caption" color={color}>
                         {note}
-                    </AppText>
+                    </StyledText>
                 )}
             </Row>
         </Animated.View>

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { GAP } from '../../constants/layout';
 import { usePlayback } from '../../hooks/usePlayback';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 import PlayerBar from './PlayerBar';
 import PlayerFrame from './PlayerFrame';
 import PlayerWebView from './PlayerWebView';
@@ -13,7 +13,7 @@ function PictureCover({ isStalled }) {
     return (
         <View style={[styles.cover, isStalled && styles.translucent]}>
             <ActivityIndicator size="large" color={COLORS.actionText} aria-hidden />
-            <AppText variant="caption">Waiting for the picture</AppText>
+            <StyledText variant="caption">Waiting for the picture</StyledText>
         </View>
     );
 }

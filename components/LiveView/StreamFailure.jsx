@@ -2,21 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { CARD_PADDING, GAP } from '../../constants/layout';
 import { describeStreamFailure } from '../../utils/describeStreamFailure';
-import AppText from '../AppText';
 import Button from '../Button';
 import Icon from '../Icon';
+import StyledText from '../StyledText';
 
 export default function StreamFailure({ failure, onReconnect }) {
     const { icon, title, message, canReconnect } = describeStreamFailure(failure);
     return (
         <View aria-live="polite" style={styles.container}>
             <Icon name={icon} size={36} color={COLORS.neutral} />
-            <AppText role="heading" variant="header" isCentered>
+            <StyledText role="heading" variant="header" isCentered>
                 {title}
-            </AppText>
-            <AppText variant="caption" color={COLORS.secondaryText} isCentered>
+            </StyledText>
+            <StyledText variant="caption" color={COLORS.secondaryText} isCentered>
                 {message}
-            </AppText>
+            </StyledText>
             {canReconnect && (
                 <Button
                     label="Reconnect"

@@ -15,10 +15,10 @@ import {
     describeTrigger,
     getTriggerState,
 } from '../../utils/rules';
-import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
 import IconBadge from '../IconBadge';
+import StyledText from '../StyledText';
 import Toggle from '../Toggle';
 
 /** `rule` has its `triggerDevice` and `targetDevice`. */
@@ -55,15 +55,15 @@ export default function RuleCard({ site, rule, onEdit }) {
                         color={iconColor}
                     />
                 </View>
-                <AppText color={COLORS.secondaryText}>
+                <StyledText color={COLORS.secondaryText}>
                     {describeTrigger(triggerDevice.name, triggerEvent)}
-                </AppText>
-                <AppText variant="subtitle" color={enabled ? COLORS.text : COLORS.secondaryText}>
+                </StyledText>
+                <StyledText variant="subtitle" color={enabled ? COLORS.text : COLORS.secondaryText}>
                     {describeAction(targetDevice.name, action)}
-                </AppText>
-                <AppText variant="small" color={COLORS.secondaryText} style={styles.lastRun}>
+                </StyledText>
+                <StyledText variant="small" color={COLORS.secondaryText} style={styles.lastRun}>
                     {lastRunText}
-                </AppText>
+                </StyledText>
             </Card>
             <View style={styles.toggle}>
                 <Toggle

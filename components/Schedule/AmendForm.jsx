@@ -9,9 +9,9 @@ import {
 } from '../../store/schedule/endpoints';
 import { describeAmendment } from '../../utils/describeAmendment';
 import { SCHEDULE_ACTION_OPTIONS } from '../../utils/schedule';
-import AppText from '../AppText';
 import FieldError from '../FieldError';
 import SegmentedControl from '../SegmentedControl';
+import StyledText from '../StyledText';
 import SubmitButton from '../SubmitButton';
 import AmendTimeCard from './AmendTimeCard';
 
@@ -60,9 +60,9 @@ export default function AmendForm({ site, onClose }) {
                 onChange={newAction.onChange}
             />
             {!fieldState.invalid && (
-                <AppText variant="caption" color={COLORS.secondaryText} aria-live="polite">
+                <StyledText variant="caption" color={COLORS.secondaryText} aria-live="polite">
                     {describeAmendment(site, { at: newAt.value, action: newAction.value })}
-                </AppText>
+                </StyledText>
             )}
             <SubmitButton
                 form={form}

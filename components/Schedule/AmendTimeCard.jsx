@@ -5,10 +5,10 @@ import { COLORS } from '../../constants/colors';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../hooks/useServices';
 import { formatDateTime, formatTime } from '../../utils/time';
-import AppText from '../AppText';
 import Card from '../Card';
 import Chip from '../Chip';
 import { fieldStyles } from '../fieldStyles';
+import StyledText from '../StyledText';
 
 const SHIFTS = [
     { minutes: -30, label: '−30 min', spokenLabel: '30 minutes earlier' },
@@ -49,13 +49,13 @@ export default function AmendTimeCard({
 
     return (
         <Card style={[styles.card, isInvalid && fieldStyles.invalid]}>
-            <AppText variant="caption" color={COLORS.secondaryText} isCentered>
+            <StyledText variant="caption" color={COLORS.secondaryText} isCentered>
                 {localValue.format('dddd D MMMM')}
                 {value !== nextEvent.originalAt && ` · was ${originalText}`}
-            </AppText>
-            <AppText variant="display" isCentered isTabular>
+            </StyledText>
+            <StyledText variant="display" isCentered isTabular>
                 {formatTime(value, timeZone)}
-            </AppText>
+            </StyledText>
             <View style={styles.shifts}>
                 {SHIFTS.map(renderShift)}
                 <Chip

@@ -5,7 +5,7 @@ import { RADII } from '../../constants/layout';
 import { DAY_MINUTES } from '../../utils/armedPeriods';
 import { getShortWeekdayName, getWeekdayName } from '../../utils/schedule';
 import { MINUTE_MS } from '../../utils/time';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 
 export const DAY_LABEL_WIDTH = 44;
 
@@ -31,14 +31,14 @@ export default function DayBar({ weekday, periods, color, currentMinute }) {
             aria-label={`${getWeekdayName(weekday)}: ${describePeriods(periods)}`}
             style={styles.row}
         >
-            <AppText
+            <StyledText
                 variant={isToday ? 'smallStrong' : 'small'}
                 color={isToday ? COLORS.text : COLORS.secondaryText}
                 maxFontSizeMultiplier={1.3}
                 style={styles.label}
             >
                 {getShortWeekdayName(weekday)}
-            </AppText>
+            </StyledText>
             <View style={styles.bar}>
                 <View style={styles.track}>
                     {periods.map(({ start, end }) => (

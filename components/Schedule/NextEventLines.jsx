@@ -6,7 +6,7 @@ import { ACTIONS } from '../../constants/devices';
 import { useNow } from '../../hooks/useNow';
 import { selectIsOnline } from '../../store/connection/slice';
 import { formatOccurrenceTime, listOverrides } from '../../utils/schedule';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 import AmendSheet from './AmendSheet';
 import OverrideLine from './OverrideLine';
 import ScheduleLine from './ScheduleLine';
@@ -48,7 +48,9 @@ export default function NextEventLines({ site }) {
                     buttonProps={permissions.canAmendSchedule && amendButton}
                 >
                     Next:{' '}
-                    <AppText variant="captionStrong">{ACTIONS[nextEvent.action].label}</AppText>
+                    <StyledText variant="captionStrong">
+                        {ACTIONS[nextEvent.action].label}
+                    </StyledText>
                     {` · ${formatOccurrenceTime(nextEvent.at, timeZone, now)}`}
                 </ScheduleLine>
             ) : (

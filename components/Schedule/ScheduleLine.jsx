@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { TOUCH_TARGET } from '../../constants/layout';
-import AppText from '../AppText';
 import Icon from '../Icon';
+import StyledText from '../StyledText';
 import TextButton from '../TextButton';
 
 /** One line about the schedule, which ends in a text button if it has `buttonProps`. */
@@ -15,9 +15,9 @@ export default function ScheduleLine({
     return (
         <View style={styles.line}>
             <Icon name={icon} size={15} color={color} />
-            <AppText variant="caption" color={color} style={styles.text}>
+            <StyledText variant="caption" color={color} style={styles.text}>
                 {children}
-            </AppText>
+            </StyledText>
             {buttonProps && <TextButton style={styles.button} {...buttonProps} />}
         </View>
     );

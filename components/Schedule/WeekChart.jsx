@@ -4,11 +4,11 @@ import { COLORS } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
 import { useNow } from '../../hooks/useNow';
 import { countArmedHours, DAY_MINUTES, listArmedPeriods } from '../../utils/armedPeriods';
-import { addAlpha, getStateColor } from '../../utils/colors';
+import { addAlpha, resolveStateColor } from '../../utils/colors';
 import { joinParts } from '../../utils/text';
 import { formatForeignTimeZone } from '../../utils/time';
-import AppText from '../AppText';
 import Card from '../Card';
+import StyledText from '../StyledText';
 import DayBar, { DAY_LABEL_WIDTH } from './DayBar';
 
 // Each inner label is centred on its hour, and the outer ones take half a column.
@@ -23,7 +23,7 @@ export default function WeekChart({ site, entries }) {
     const localNow = moment.tz(useNow(), site.timeZone);
     const currentMinute = localNow.hours() * 60 + localNow.minutes();
     const days = listArmedPeriods(entries);
-    const color = getStateColor('armed', site.invertColours);
+    const color = resolveStateColor('armed', site.invertColours);
     const summary = entries.some(({ enabled }) => enabled)
         ? `Armed ${countArmedHours(days)} of ${WEEK_HOURS} hours`
         : 'Every entry is switched off';
@@ -32,7 +32,7 @@ export default function WeekChart({ site, entries }) {
         <Card style={styles.card}>
             <View aria-hidden style={styles.axis}>
                 {HOUR_LABELS.map(({ text, style }) => (
-                    <AppText
+                    <StyledText
                         key={text}
                         style={style}
                         variant="small"
@@ -40,7 +40,7 @@ export default function WeekChart({ site, entries }) {
                         isTabular
                     >
                         {text}
-                    </AppText>
+                    </StyledText>
                 ))}
             </View>
             {days.map(({ weekday, periods }) => (
@@ -54,9 +54,9 @@ export default function WeekChart({ site, entries }) {
             ))}
             <View style={styles.legend}>
                 <View style={[styles.dot, { backgroundColor: color }]} />
-                <AppText variant="caption" color={COLORS.secondaryText} style={styles.summary}>
+                <StyledText variant="caption" color={COLORS.secondaryText} style={styles.summary}>
                     {joinParts(summary, formatForeignTimeZone(localNow, site.timeZone))}
-                </AppText>
+                </StyledText>
             </View>
         </Card>
     );

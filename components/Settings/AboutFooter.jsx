@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { SECTION_GAP } from '../../constants/layout';
 import { useServices } from '../../hooks/useServices';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 
 /** An entry point can add its own `SettingsFooter` through `services`. */
 export default function AboutFooter() {
     const { SettingsFooter } = useServices();
     return (
         <View style={styles.footer}>
-            <AppText variant="caption" color={COLORS.label}>
+            <StyledText variant="caption" color={COLORS.label}>
                 Palisade {Constants.expoConfig?.version}
-            </AppText>
+            </StyledText>
             {SettingsFooter && <SettingsFooter />}
         </View>
     );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ALERT_GROUPS, MAIN_ALERT_TYPES } from '../../constants/alerts';
+import { ALERT_CATEGORIES, MAIN_ALERT_TYPES } from '../../constants/alerts';
 import { COLORS } from '../../constants/colors';
 import { GAP } from '../../constants/layout';
 import { useGetPreferencesQuery } from '../../store/alerts/endpoints';
@@ -20,7 +20,7 @@ function renderSwitches(preferences) {
                 {MAIN_ALERT_TYPES.map((type) => (
                     <PreferenceRow key={type} name={type} preferences={preferences} />
                 ))}
-                {ALERT_GROUPS.map((group) => (
+                {ALERT_CATEGORIES.map((group) => (
                     <AlertGroupRow key={group.label} group={group} preferences={preferences} />
                 ))}
             </RowGroup>

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
-import { getStateColor } from '../../utils/colors';
+import { resolveStateColor } from '../../utils/colors';
 import { formatCount } from '../../utils/text';
-import AppText from '../AppText';
+import StyledText from '../StyledText';
 
 const MAX_DOT_COUNT = 5;
 
@@ -20,7 +20,7 @@ export default function EntranceSummary({ site }) {
         { length: Math.min(site.entranceCount, MAX_DOT_COUNT) },
         (_, index) =>
             index < site.openEntranceCount
-                ? getStateColor('open', site.invertColours)
+                ? resolveStateColor('open', site.invertColours)
                 : COLORS.strongBorder,
     );
     return (
@@ -32,13 +32,13 @@ export default function EntranceSummary({ site }) {
                     ))}
                 </View>
             )}
-            <AppText
+            <StyledText
                 variant="caption"
                 color={site.openEntranceCount > 0 ? COLORS.text : COLORS.secondaryText}
                 style={styles.text}
             >
                 {describeEntrances(site)}
-            </AppText>
+            </StyledText>
         </View>
     );
 }

@@ -10,10 +10,10 @@ import { addAlpha } from '../../utils/colors';
 import { getCctvAppearance } from '../../utils/devices';
 import { capitalize } from '../../utils/text';
 import { formatAge } from '../../utils/time';
-import AppText from '../AppText';
 import Badge from '../Badge';
 import Card from '../Card';
 import IconBadge from '../IconBadge';
+import StyledText from '../StyledText';
 import EntranceSummary from './EntranceSummary';
 import ProblemSummary from './ProblemSummary';
 
@@ -32,19 +32,19 @@ function SiteCard({ siteId }) {
         >
             <View style={styles.row}>
                 {!isCompact && <IconBadge icon={icon} color={color} />}
-                <AppText variant="subtitle" numberOfLines={3} style={styles.name}>
+                <StyledText variant="subtitle" numberOfLines={3} style={styles.name}>
                     {site.name}
-                </AppText>
+                </StyledText>
                 <Badge label={label} color={color} />
             </View>
             {hasProblem && <ProblemSummary problems={site.problems} />}
             <View style={styles.row}>
                 <EntranceSummary site={site} />
-                <AppText variant="caption" color={COLORS.secondaryText}>
+                <StyledText variant="caption" color={COLORS.secondaryText}>
                     {site.lastEventAt
                         ? capitalize(formatAge(site.lastEventAt, now))
                         : 'No events yet'}
-                </AppText>
+                </StyledText>
             </View>
         </Card>
     );

@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
 import { selectSiteSummary } from '../../store/sites/selectors';
-import { getStateColor } from '../../utils/colors';
+import { resolveStateColor } from '../../utils/colors';
 import { formatCount } from '../../utils/text';
-import AppText from '../AppText';
 import Card from '../Card';
+import StyledText from '../StyledText';
 
 const MAX_SEGMENT_COUNT = 12;
 const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
@@ -34,11 +34,11 @@ export default function SiteSummary() {
     return (
         <Card accessible style={styles.card}>
             <View style={styles.text}>
-                <AppText variant="subtitle">{describeArmedSites(summary)}</AppText>
+                <StyledText variant="subtitle">{describeArmedSites(summary)}</StyledText>
                 {problemCount > 0 && (
-                    <AppText variant="smallStrong" color={COLORS.warning}>
+                    <StyledText variant="smallStrong" color={COLORS.warning}>
                         {`${formatCount(problemCount, 'needs', 'need')} attention`}
-                    </AppText>
+                    </StyledText>
                 )}
             </View>
             <View style={styles.bar}>
@@ -49,7 +49,7 @@ export default function SiteSummary() {
                             styles.segment,
                             {
                                 flexGrow: count,
-                                backgroundColor: getStateColor(state, invertColours),
+                                backgroundColor: resolveStateColor(state, invertColours),
                             },
                         ]}
                     />

@@ -16,7 +16,13 @@ import { OFFLINE_MESSAGE } from '../../constants/connection';
 import { feedInvalidated, selectLastEventIds } from '../feed/slice';
 import { selectToken } from '../session/slice';
 import { loadSitesAndUser } from '../sites/saga';
-import { membershipChanged, membershipRemoved, replayEnded, siteRemoved } from '../socketActions';
+import {
+    cameraChanged,
+    membershipChanged,
+    membershipRemoved,
+    replayEnded,
+    siteRemoved,
+} from '../socketActions';
 import { createForegroundChannel, createNetworkChannel, createSocketChannel } from './channels';
 import {
     connectionEstablished,
@@ -29,7 +35,8 @@ import {
 
 const RETRY_DELAY_MS = 3000;
 
-const isAccessChange = isAnyOf(membershipChanged, membershipRemoved, siteRemoved);
+// These change what only the REST API tells each member: permissions and the camera's address.
+const isSiteListChange = isAnyOf(cameraChanged, membershipChanged, membershipRemoved, siteRemoved);
 
 function* dispatchChannelActions(channel) {
     try {
@@ -53,7 +60,7 @@ function* runSocket() {
 function* loadCurrentSites() {
     let isOutdated;
     do {
-        [isOutdated] = yield race([take(isAccessChange), call(loadSitesAndUser)]);
+        [isOutdated] = yield race([take(isSiteListChange), call(loadSitesAndUser)]);
     } while (isOutdated);
 }
 
@@ -64,7 +71,7 @@ function* synchronize({ shouldReloadFeed, serverTime }) {
     yield call(loadCurrentSites);
     yield put(connectionEstablished({ clockOffsetMs }));
     while (true) {
-        yield take(isAccessChange);
+        yield take(isSiteListChange);
         yield call(loadCurrentSites);
     }
 }

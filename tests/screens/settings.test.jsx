@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { ALERT_GROUPS, MAIN_ALERT_TYPES } from '../../constants/alerts';
+import { ALERT_CATEGORIES, MAIN_ALERT_TYPES } from '../../constants/alerts';
 import { COLORS } from '../../constants/colors';
 import { createFakePush } from '../../dev/fakePush';
 import { reconnectRequested } from '../../store/connection/slice';
@@ -69,7 +69,7 @@ test('with 1,000 sites only the switch of the chosen site is rendered', async ()
 test('every preference of the server has one switch', () => {
     const names = [
         ...MAIN_ALERT_TYPES,
-        ...ALERT_GROUPS.flatMap(({ types }) => types),
+        ...ALERT_CATEGORIES.flatMap(({ types }) => types),
         'emailCopies',
     ];
 

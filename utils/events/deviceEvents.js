@@ -1,6 +1,6 @@
 import { COLORS } from '../../constants/colors';
 import { ACTIONS, TIMEOUT_MESSAGE } from '../../constants/devices';
-import { getStateColor } from '../colors';
+import { resolveStateColor } from '../colors';
 import { getDeviceIcon } from '../devices';
 import { STATE_CHANGE_PHRASES } from './describeCause';
 
@@ -18,7 +18,7 @@ export const DEVICE_EVENTS = {
         title: `${deviceName} ${STATE_CHANGE_PHRASES[details.state]}`,
         note: details.faultType && `Reported as ${details.faultType}`,
         icon: getDeviceIcon(deviceType, details.state),
-        color: getStateColor(details.state, site.invertColours),
+        color: resolveStateColor(details.state, site.invertColours),
     }),
     commandFailed: describeUnsuccessfulCommand,
     commandTimedOut: describeUnsuccessfulCommand,

@@ -3,7 +3,7 @@ import CctvCard from '../../../components/Control/CctvCard';
 import ControlHeader from '../../../components/Control/ControlHeader';
 import DeviceSections from '../../../components/Control/DeviceSections';
 import ProblemList from '../../../components/Control/ProblemList';
-import QuickActions from '../../../components/Control/QuickActions';
+import QuickActionRow from '../../../components/Control/QuickActionRow';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import { useSite } from '../../../hooks/useSite';
@@ -18,7 +18,7 @@ export default function ControlScreen() {
             <ScrollContent onRefresh={() => dispatch(reconnectRequested())}>
                 <CctvCard site={site} />
                 <ProblemList site={site} />
-                <QuickActions site={site} />
+                <QuickActionRow site={site} />
                 <DeviceSections
                     siteId={site.id}
                     canPairDevices={site.permissions.canManageDevices}

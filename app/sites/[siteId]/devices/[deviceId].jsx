@@ -9,6 +9,7 @@ import IconButton from '../../../../components/IconButton';
 import Screen from '../../../../components/Screen';
 import StackHeader from '../../../../components/StackHeader';
 import { DEVICE_TYPES } from '../../../../constants/devices';
+import { useIsUpdating } from '../../../../hooks/useIsUpdating';
 import { useSite } from '../../../../hooks/useSite';
 import { selectDevice } from '../../../../store/devices/slice';
 import { joinParts } from '../../../../utils/text';
@@ -17,13 +18,16 @@ export default function DeviceScreen() {
     const { deviceId } = useLocalSearchParams();
     const site = useSite();
     const device = useSelector((state) => selectDevice(state, site.id, deviceId));
+    const isUpdating = useIsUpdating(site.id);
     const [isEditing, setIsEditing] = useState(false);
     if (!device) return <MissingDeviceScreen site={site} />;
 
     const editButton = site.permissions.canManageDevices && (
         <IconButton icon="edit-2" label="Edit device" onPress={() => setIsEditing(true)} />
     );
-    const subtitle = joinParts(DEVICE_TYPES[device.type].label, site.name);
+    const subtitle = isUpdating
+        ? 'Updating…'
+        : joinParts(DEVICE_TYPES[device.type].label, site.name);
 
     return (
         <Screen

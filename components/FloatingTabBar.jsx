@@ -17,7 +17,7 @@ const TABS = {
     settings: { label: 'Settings', icon: 'settings' },
 };
 
-export default function TabBar({ state, navigation, insets }) {
+export default function FloatingTabBar({ state, navigation, insets }) {
     function renderTab({ key, name }, index) {
         const { label, icon } = TABS[name];
         const isSelected = index === state.index;

@@ -4,7 +4,7 @@ import { TEXT_STYLES } from '../constants/typography';
 
 const LARGE_FONT_SIZE = 20;
 
-export default function AppText({
+export default function StyledText({
     variant = 'body',
     color = COLORS.text,
     isCentered = false,

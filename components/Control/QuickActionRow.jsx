@@ -4,7 +4,7 @@ import GenerateCodeAction from '../AccessCodes/GenerateCodeAction';
 import AmendScheduleAction from '../Schedule/AmendScheduleAction';
 import QuickAction from './QuickAction';
 
-export default function QuickActions({ site }) {
+export default function QuickActionRow({ site }) {
     return (
         <View style={styles.row}>
             {site.permissions.canAmendSchedule && <AmendScheduleAction site={site} />}
