@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 
 export const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 export const getPhoneTimeZone = () => moment.tz.guess();
 
@@ -16,6 +17,13 @@ export function formatTimeZone(timeZone) {
 export function formatForeignTimeZone(instant, timeZone) {
     const isSameOffset = moment.tz(instant, timeZone).utcOffset() === moment(instant).utcOffset();
     return isSameOffset ? undefined : formatTimeZone(timeZone);
+}
+
+/** Numbers the calendar days of `timeZone`. It creates no moment, so a list can call it per row. */
+export function getLocalDayIndex(instant, timeZone) {
+    const timestamp = Date.parse(instant);
+    const localTimestamp = timestamp - moment.tz.zone(timeZone).utcOffset(timestamp) * MINUTE_MS;
+    return Math.floor(localTimestamp / DAY_MS);
 }
 
 export function formatTime(instant, timeZone) {

@@ -6,9 +6,8 @@ import { useListPadding } from '../../hooks/useListPadding';
 import { useNow } from '../../hooks/useNow';
 import { selectSite } from '../../store/sites/slice';
 import { formatCount } from '../../utils/text';
-import { formatDay, getPhoneTimeZone } from '../../utils/time';
+import { formatDay, getLocalDayIndex, getPhoneTimeZone } from '../../utils/time';
 import Button from '../Button';
-import GroupItem from '../GroupItem';
 import PullToRefresh from '../PullToRefresh';
 import SectionLabel from '../SectionLabel';
 import EventListFooter from './EventListFooter';
@@ -39,21 +38,25 @@ export default function EventList({ filter, header, hasTabBar = false }) {
         setAnchorEventId(null);
     }
 
-    function getDayLabel(event) {
-        if (!event) return undefined;
-        const timeZone = selectSite(store.getState(), event.siteId)?.timeZone ?? getPhoneTimeZone();
-        return formatDay(event.at, timeZone, now);
-    }
+    const getTimeZone = ({ siteId }) =>
+        selectSite(store.getState(), siteId)?.timeZone ?? getPhoneTimeZone();
+    const getDayIndex = (event) => event && getLocalDayIndex(event.at, getTimeZone(event));
 
     function renderEvent({ item: event, index }) {
-        const dayLabel = getDayLabel(event);
-        const isFirst = dayLabel !== getDayLabel(events[index - 1]);
+        const dayIndex = getDayIndex(event);
+        const isFirst = dayIndex !== getDayIndex(events[index - 1]);
+        const isLast = dayIndex !== getDayIndex(events[index + 1]);
         return (
             <>
-                {isFirst && <SectionLabel>{dayLabel}</SectionLabel>}
-                <GroupItem isFirst={isFirst} isLast={dayLabel !== getDayLabel(events[index + 1])}>
-                    <EventRow event={event} hasSiteName={!filter.siteId} />
-                </GroupItem>
+                {isFirst && (
+                    <SectionLabel>{formatDay(event.at, getTimeZone(event), now)}</SectionLabel>
+                )}
+                <EventRow
+                    event={event}
+                    hasSiteName={!filter.siteId}
+                    isFirst={isFirst}
+                    isLast={isLast}
+                />
             </>
         );
     }

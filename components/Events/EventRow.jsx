@@ -7,6 +7,7 @@ import { selectSite } from '../../store/sites/slice';
 import { describeEvent } from '../../utils/events/describeEvent';
 import { joinParts } from '../../utils/text';
 import { formatForeignTimeZone, formatTime } from '../../utils/time';
+import GroupItem from '../GroupItem';
 import Row from '../Row';
 import StyledText from '../StyledText';
 
@@ -17,7 +18,7 @@ function selectSiteAppearance(state, siteId) {
     return site && { name: site.name, timeZone: site.timeZone, invertColours: site.invertColours };
 }
 
-function EventRow({ event, hasSiteName }) {
+function EventRow({ event, hasSiteName, isFirst, isLast }) {
     const site = useSelector((state) => selectSiteAppearance(state, event.siteId), shallowEqual);
     const [isNew] = useState(() => Date.now() - new Date(event.at) < NEW_EVENT_AGE_MS);
     if (!site) return null;
@@ -35,23 +36,25 @@ function EventRow({ event, hasSiteName }) {
     );
 
     return (
-        <Animated.View entering={isNew ? FadeInUp : undefined}>
-            <Row
-                accessible
-                role="listitem"
-                icon={icon}
-                iconColor={color}
-                title={title}
-                subtitle={subtitle}
-                trailing={time}
-            >
-                {Boolean(note) && (
-                    <StyledText variant="caption" color={color}>
-                        {note}
-                    </StyledText>
-                )}
-            </Row>
-        </Animated.View>
+        <GroupItem isFirst={isFirst} isLast={isLast}>
+            <Animated.View entering={isNew ? FadeInUp : undefined}>
+                <Row
+                    accessible
+                    role="listitem"
+                    icon={icon}
+                    iconColor={color}
+                    title={title}
+                    subtitle={subtitle}
+                    trailing={time}
+                >
+                    {Boolean(note) && (
+                        <StyledText variant="caption" color={color}>
+                            {note}
+                        </StyledText>
+                    )}
+                </Row>
+            </Animated.View>
+        </GroupItem>
     );
 }
 

@@ -67,6 +67,7 @@ export default function SiteList() {
         <FlatList
             data={listItems(groups)}
             renderItem={renderItem}
+            windowSize={7}
             contentContainerStyle={[padding, { gap: GAP }]}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
