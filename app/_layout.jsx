@@ -20,7 +20,7 @@ import { selectToken } from '../store/session/slice';
 
 export { default as ErrorBoundary } from '../components/CrashScreen';
 
-// A deep link opens above the tabs, so Back always has somewhere to go.
+// A deep link is pushed above the tabs, so the stack always has a previous route.
 export const unstable_settings = { anchor: '(tabs)' };
 
 const FONT_FILES = { Sora_400Regular, Sora_600SemiBold, Sora_700Bold, ...ICON_FONTS };

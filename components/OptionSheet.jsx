@@ -4,9 +4,9 @@ import { COLORS } from '../constants/colors';
 import { GUTTER } from '../constants/layout';
 import { useListPadding } from '../hooks/useListPadding';
 import { createSearchMatcher } from '../utils/text';
-import EmptyState from './EmptyState';
 import GroupItem from './GroupItem';
 import Icon from './Icon';
+import NoMatches from './NoMatches';
 import Row from './Row';
 import RowGroup from './RowGroup';
 import SearchField from './SearchField';
@@ -37,13 +37,7 @@ function SearchableOptions({ options, searchLabel, renderOption }) {
                         {renderOption(item)}
                     </GroupItem>
                 )}
-                ListEmptyComponent={
-                    <EmptyState
-                        icon="magnify"
-                        title="No matches"
-                        message="Check the spelling, or try fewer words."
-                    />
-                }
+                ListEmptyComponent={<NoMatches />}
             />
         </>
     );

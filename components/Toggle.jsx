@@ -5,12 +5,12 @@ import { RADII, TOUCH_TARGET } from '../constants/layout';
 import { useColorFade } from '../hooks/useColorFade';
 import Touchable from './Touchable';
 
-const THUMB_TRAVEL = 20;
+const THUMB_TRANSLATION = 20;
 
 export default function Toggle({ label, value, onChange, disabled = false }) {
     const trackStyle = useColorFade('backgroundColor', value ? COLORS.action : COLORS.strongBorder);
     const thumbStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+        transform: [{ translateX: withTiming(value ? THUMB_TRANSLATION : 0, { duration: 160 }) }],
     }));
 
     return (

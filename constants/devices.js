@@ -45,6 +45,8 @@ export const STATE_LABELS = {
     unknown: 'Unknown',
 };
 
+export const TRANSITIONAL_STATES = ['arming', 'disarming'];
+
 export const ACTIONS = {
     arm: { label: 'Arm', pendingLabel: 'Arming…', state: 'armed' },
     disarm: { label: 'Disarm', pendingLabel: 'Disarming…', state: 'disarmed' },

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { selectIsOffline } from '../store/connection/slice';
 import { selectDeviceLoadStatus } from '../store/devices/slice';
 
-/** True while the site's cached states are shown and its current ones are on their way. */
+/** True while the site's cached states are shown and its current ones are loading. */
 export function useIsUpdating(siteId) {
     return useSelector(
         (state) =>

@@ -1,13 +1,8 @@
 import moment from 'moment-timezone';
-import { formatDateTime, formatTime, formatTimeZone } from './time';
-import { countCharacters, MAX_NAME_LENGTH } from './validation';
+import { joinParts } from './text';
+import { formatDateTime, formatForeignTimeZone, formatTime, formatTimeZone } from './time';
 
 const MAX_VALIDITY_DAYS = 90;
-
-export const LABEL_RULES = {
-    validate: (label) =>
-        countCharacters(label) <= MAX_NAME_LENGTH || `Use ${MAX_NAME_LENGTH} characters or fewer.`,
-};
 
 export const isCurrentCode = ({ status }) => status === 'active' || status === 'upcoming';
 
@@ -62,6 +57,14 @@ export function formatPeriod({ validFrom, validTo }, timeZone, now) {
         ? formatTime(validTo, timeZone)
         : formatPeriodBoundary(validTo, timeZone, now);
     return `${formatPeriodBoundary(validFrom, timeZone, now)} – ${endText}`;
+}
+
+/** As `formatPeriod`, with the zone's name if it is not the phone's. */
+export function formatZonedPeriod(period, timeZone, now) {
+    return joinParts(
+        formatPeriod(period, timeZone, now),
+        formatForeignTimeZone(period.validFrom, timeZone),
+    );
 }
 
 /** The recipient can be in any time zone, so the site's is always named. */

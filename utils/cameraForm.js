@@ -8,7 +8,7 @@ export const validateCameraAddress = (text) =>
     'The address starts with rtsp:// or rtsps://.';
 
 /** A `%` that starts no escape sequence is part of the text. */
-function decodeLeniently(text) {
+function decodeCredential(text) {
     try {
         return decodeURIComponent(text);
     } catch {
@@ -23,8 +23,8 @@ export function splitCameraAddress(text) {
     const [, scheme, username, password = '', location] = match;
     return {
         rtspUrl: scheme + location,
-        rtspUsername: decodeLeniently(username),
-        rtspPassword: decodeLeniently(password),
+        rtspUsername: decodeCredential(username),
+        rtspPassword: decodeCredential(password),
     };
 }
 

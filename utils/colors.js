@@ -1,4 +1,5 @@
 import { COLORS } from '../constants/colors';
+import { TRANSITIONAL_STATES } from '../constants/devices';
 
 const SECURE_STATES = ['armed', 'closed', 'dry'];
 const OPEN_STATES = ['disarmed', 'open', 'wet'];
@@ -20,6 +21,6 @@ export function getTintedSurface(hexColor) {
 export function resolveStateColor(state, invertColours = false) {
     if (SECURE_STATES.includes(state)) return invertColours ? COLORS.open : COLORS.secure;
     if (OPEN_STATES.includes(state)) return invertColours ? COLORS.secure : COLORS.open;
-    if (state === 'arming' || state === 'disarming') return COLORS.warning;
+    if (TRANSITIONAL_STATES.includes(state)) return COLORS.warning;
     return state === 'on' ? COLORS.actionText : COLORS.neutral;
 }

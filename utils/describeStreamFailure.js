@@ -9,13 +9,13 @@ const MESSAGE_BY_REASON = {
     unsupported: 'Live view needs iOS 17.1 or later, or an up-to-date Android System WebView.',
     undecodable: 'An admin can enter the address of a lower-quality stream from this camera.',
 };
-const PHONE_REASONS = ['unsupported', 'undecodable'];
+const CLIENT_FAILURE_REASONS = ['unsupported', 'undecodable'];
 
 export function describeStreamFailure({ reason, serverMessage }) {
-    const isPhoneAtFault = PHONE_REASONS.includes(reason);
+    const isClientFailure = CLIENT_FAILURE_REASONS.includes(reason);
     return {
-        icon: isPhoneAtFault ? 'cellphone-off' : 'cctv-off',
-        title: isPhoneAtFault ? 'Cannot play on this phone' : 'Stream unreachable',
+        icon: isClientFailure ? 'cellphone-off' : 'cctv-off',
+        title: isClientFailure ? 'Cannot play on this phone' : 'Stream unreachable',
         message: serverMessage ?? MESSAGE_BY_REASON[reason] ?? MESSAGE_BY_REASON.interrupted,
         canReconnect: reason !== 'unsupported',
     };

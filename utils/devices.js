@@ -1,4 +1,4 @@
-import { DEVICE_TYPES, STATE_LABELS } from '../constants/devices';
+import { ACTIONS, DEVICE_TYPES, STATE_LABELS } from '../constants/devices';
 import { resolveStateColor } from './colors';
 
 export const isRecorder = ({ type }) => type === 'cctv';
@@ -30,6 +30,11 @@ export function getCctvAppearance(site) {
             ? `${site.armedCctvCount} of ${site.cctvCount} armed`
             : STATE_LABELS[site.cctvState],
     };
+}
+
+/** "Main gate did not open". */
+export function describeFailedAction(deviceName, action) {
+    return `${deviceName} did not ${ACTIONS[action].label.toLowerCase()}`;
 }
 
 export function canCommandDevice(permissions, device) {

@@ -4,17 +4,16 @@ export const MAX_NAME_LENGTH = 60;
 export const SERIAL_PATTERN = /^[A-Za-z0-9-]{4,40}$/;
 export const MAX_CHANNEL = 64;
 
-export const countCharacters = (text) => [...text.trim()].length;
+const countCharacters = (text) => [...text.trim()].length;
+
+const validateLength = (text) =>
+    countCharacters(text) <= MAX_NAME_LENGTH || `Use ${MAX_NAME_LENGTH} characters or fewer.`;
 
 export const NAME_RULES = {
-    validate(name) {
-        if (countCharacters(name) === 0) return 'Enter a name.';
-        return (
-            countCharacters(name) <= MAX_NAME_LENGTH ||
-            `Use ${MAX_NAME_LENGTH} characters or fewer.`
-        );
-    },
+    validate: (name) => (countCharacters(name) === 0 ? 'Enter a name.' : validateLength(name)),
 };
+
+export const LABEL_RULES = { validate: validateLength };
 
 export const SERIAL_RULES = {
     validate: (serial) =>

@@ -8,10 +8,8 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { errorToastShown } from '../../store/toast/slice';
-import { formatPeriod, formatShareText } from '../../utils/accessCodes';
+import { formatShareText, formatZonedPeriod } from '../../utils/accessCodes';
 import { getTintedSurface } from '../../utils/colors';
-import { joinParts } from '../../utils/text';
-import { formatForeignTimeZone } from '../../utils/time';
 import Button from '../Button';
 import Card from '../Card';
 import InlineMessage from '../InlineMessage';
@@ -55,10 +53,7 @@ export default function GeneratedCode({ site, accessCode, onExport }) {
                     {code.slice(0, 4)} {code.slice(4)}
                 </StyledText>
                 <StyledText variant="caption" color={COLORS.secondaryText} isCentered>
-                    {joinParts(
-                        formatPeriod(accessCode, site.timeZone, now),
-                        formatForeignTimeZone(accessCode.validFrom, site.timeZone),
-                    )}
+                    {formatZonedPeriod(accessCode, site.timeZone, now)}
                 </StyledText>
             </Card>
             <InlineMessage icon="eye-off">

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ACTIONS, STATE_LABELS } from '../../constants/devices';
+import { ACTIONS, STATE_LABELS, TRANSITIONAL_STATES } from '../../constants/devices';
 import { GAP } from '../../constants/layout';
 import { commandRequested } from '../../store/commands/slice';
 import { selectIsOnline } from '../../store/connection/slice';
@@ -16,7 +16,7 @@ export default function CctvButtons({ site }) {
     const dispatch = useDispatch();
     const isOnline = useSelector(selectIsOnline);
 
-    if (site.cctvState === 'arming' || site.cctvState === 'disarming') {
+    if (TRANSITIONAL_STATES.includes(site.cctvState)) {
         return <Button label={STATE_LABELS[site.cctvState]} isLoading />;
     }
     return (

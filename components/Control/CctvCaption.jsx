@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
+import { TRANSITIONAL_STATES } from '../../constants/devices';
 import { useNow } from '../../hooks/useNow';
 import { useSiteDevices } from '../../hooks/useSiteDevices';
 import { selectCommandFailure } from '../../store/commands/slice';
@@ -17,9 +18,7 @@ function describeUnknownState(recorders) {
 
 function describeState(site, recorders, now) {
     if (site.cctvCount === 0) return 'No recorder paired';
-    if (site.cctvState === 'arming' || site.cctvState === 'disarming') {
-        return 'Waiting for the recorder';
-    }
+    if (TRANSITIONAL_STATES.includes(site.cctvState)) return 'Waiting for the recorder';
     if (site.cctvState === 'unknown') return describeUnknownState(recorders);
     return joinParts(
         `Since ${formatPastTime(site.cctvChangedAt, site.timeZone, now)}`,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { UPDATING_MESSAGE } from '../../constants/connection';
 import { useIsUpdating } from '../../hooks/useIsUpdating';
 import { useNow } from '../../hooks/useNow';
 import { joinParts } from '../../utils/text';
@@ -20,7 +21,7 @@ export default function ControlHeader({ site }) {
         <>
             <StackHeader
                 title={site.name}
-                subtitle={isUpdating ? 'Updating…' : siteTime}
+                subtitle={isUpdating ? UPDATING_MESSAGE : siteTime}
                 action={
                     <IconButton
                         icon="sliders"

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
-import { ACTIONS } from '../../constants/devices';
+import { ACTIONS, TRANSITIONAL_STATES } from '../../constants/devices';
 import { commandRequested, selectRequestedAction } from '../../store/commands/slice';
 import { selectIsOnline } from '../../store/connection/slice';
 import TextButton from '../TextButton';
@@ -10,7 +10,7 @@ export default function ProblemRemedy({ site, problem: { remedy, deviceId }, sty
     const dispatch = useDispatch();
     const isOnline = useSelector(selectIsOnline);
     const requestedAction = useSelector((state) => selectRequestedAction(state, site.id));
-    const isPending = Boolean(requestedAction) || ['arming', 'disarming'].includes(site.cctvState);
+    const isPending = Boolean(requestedAction) || TRANSITIONAL_STATES.includes(site.cctvState);
 
     if (remedy && site.permissions.canArm) {
         return (

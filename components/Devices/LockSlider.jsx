@@ -26,7 +26,7 @@ export default function LockSlider({ lockName, isSmall = false, disabled = false
     const progress = useSharedValue(0);
     const hasSlid = useSharedValue(false);
     const thumbSize = isSmall ? TOUCH_TARGET : LARGE_THUMB_SIZE;
-    const travel = Math.max(trackWidth - thumbSize, thumbSize);
+    const maxTranslation = Math.max(trackWidth - thumbSize, thumbSize);
 
     const slideGesture = Gesture.Pan()
         .withTestId(`Slide ${lockName}`)
@@ -35,13 +35,13 @@ export default function LockSlider({ lockName, isSmall = false, disabled = false
         .failOffsetY([-16, 16])
         .onBegin(() => hasSlid.set(false))
         .onStart(() => hasSlid.set(true))
-        .onUpdate(({ translationX }) => progress.set(clamp(translationX / travel, 0, 1)))
+        .onUpdate(({ translationX }) => progress.set(clamp(translationX / maxTranslation, 0, 1)))
         .onEnd(({ translationX }, isCompleted) => {
-            if (isCompleted && translationX / travel >= OPEN_PROGRESS) scheduleOnRN(onOpen);
+            if (isCompleted && translationX / maxTranslation >= OPEN_PROGRESS) scheduleOnRN(onOpen);
             progress.set(withTiming(0));
         });
     const thumbStyle = useAnimatedStyle(() => ({
-        transform: [{ translateX: progress.get() * travel }],
+        transform: [{ translateX: progress.get() * maxTranslation }],
     }));
     const labelStyle = useAnimatedStyle(() => ({ opacity: 1 - progress.get() * 2 }));
 

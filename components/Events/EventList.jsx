@@ -13,8 +13,8 @@ import SectionLabel from '../SectionLabel';
 import EventListFooter from './EventListFooter';
 import EventRow from './EventRow';
 
-// Scrolled further than this, the user is reading, and new events wait behind a button.
-const READING_OFFSET = 40;
+// Past this scroll offset, new events are deferred so that the visible rows do not move.
+const DEFERRAL_SCROLL_OFFSET = 40;
 
 export default function EventList({ filter, header, hasTabBar = false }) {
     const feed = useFeed(filter);
@@ -25,12 +25,12 @@ export default function EventList({ filter, header, hasTabBar = false }) {
     const [anchorEventId, setAnchorEventId] = useState(null);
 
     const anchorIndex = anchorEventId ? feed.events.findIndex(({ id }) => id === anchorEventId) : 0;
-    const withheldCount = Math.max(0, anchorIndex);
-    const events = withheldCount > 0 ? feed.events.slice(withheldCount) : feed.events;
+    const deferredCount = Math.max(0, anchorIndex);
+    const events = deferredCount > 0 ? feed.events.slice(deferredCount) : feed.events;
 
     function handleScroll({ nativeEvent }) {
-        const isReading = nativeEvent.contentOffset.y > READING_OFFSET;
-        setAnchorEventId(isReading ? events[0]?.id : null);
+        const shouldDefer = nativeEvent.contentOffset.y > DEFERRAL_SCROLL_OFFSET;
+        setAnchorEventId(shouldDefer ? events[0]?.id : null);
     }
 
     function handleShowNewEvents() {
@@ -79,9 +79,9 @@ export default function EventList({ filter, header, hasTabBar = false }) {
                 ListFooterComponent={<EventListFooter feed={feed} />}
                 ListFooterComponentStyle={styles.footer}
             />
-            {withheldCount > 0 && (
+            {deferredCount > 0 && (
                 <Button
-                    label={formatCount(withheldCount, 'new event')}
+                    label={formatCount(deferredCount, 'new event')}
                     icon="arrow-up"
                     isSmall
                     onPress={handleShowNewEvents}

@@ -22,8 +22,8 @@ export default function AmendForm({ site, onClose }) {
     const [undoOverride] = useUndoScheduleOverrideMutation();
 
     async function handleSubmit(values) {
-        const isUsual = values.newAt === originalAt && values.newAction === originalAction;
-        const request = isUsual
+        const matchesOriginal = values.newAt === originalAt && values.newAction === originalAction;
+        const request = matchesOriginal
             ? undoOverride({ siteId: site.id, overrideId })
             : saveOverride({ siteId: site.id, originalAt, ...values });
         await request.unwrap();

@@ -27,7 +27,7 @@ export default function AmendSheet({ visible, site, onClose }) {
         <Sheet visible={visible} title="Amend next event" subtitle={subtitle} onClose={onClose}>
             {nextEvent ? (
                 // The key discards a draft, and an open confirmation, when the next event changes.
-                <View key={Object.values(nextEvent).join()} style={styles.form}>
+                <View key={JSON.stringify(nextEvent)} style={styles.form}>
                     <AmendForm site={site} onClose={onClose} />
                     <SkipButton site={site} onSkipped={onClose} />
                 </View>

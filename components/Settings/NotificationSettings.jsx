@@ -9,7 +9,7 @@ import InlineMessage from '../InlineMessage';
 import QueryContent from '../QueryContent';
 import RowGroup from '../RowGroup';
 import SectionLabel from '../SectionLabel';
-import AlertGroupRow from './AlertGroupRow';
+import AlertCategoryRow from './AlertCategoryRow';
 import PermissionNotice from './PermissionNotice';
 import PreferenceRow from './PreferenceRow';
 
@@ -20,8 +20,12 @@ function renderSwitches(preferences) {
                 {MAIN_ALERT_TYPES.map((type) => (
                     <PreferenceRow key={type} name={type} preferences={preferences} />
                 ))}
-                {ALERT_CATEGORIES.map((group) => (
-                    <AlertGroupRow key={group.label} group={group} preferences={preferences} />
+                {ALERT_CATEGORIES.map((category) => (
+                    <AlertCategoryRow
+                        key={category.label}
+                        category={category}
+                        preferences={preferences}
+                    />
                 ))}
             </RowGroup>
             <RowGroup>

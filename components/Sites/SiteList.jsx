@@ -6,7 +6,7 @@ import { useListPadding } from '../../hooks/useListPadding';
 import { reconnectRequested } from '../../store/connection/slice';
 import { selectSiteGroups } from '../../store/sites/selectors';
 import { selectSiteIds } from '../../store/sites/slice';
-import EmptyState from '../EmptyState';
+import NoMatches from '../NoMatches';
 import PullToRefresh from '../PullToRefresh';
 import SearchField from '../SearchField';
 import SectionLabel from '../SectionLabel';
@@ -37,16 +37,6 @@ function renderItem({ item: { siteId, title } }) {
     );
 }
 
-function NoMatches() {
-    return (
-        <EmptyState
-            icon="magnify"
-            title="No matching sites"
-            message="Check the spelling, or try fewer words."
-        />
-    );
-}
-
 export default function SiteList() {
     const dispatch = useDispatch();
     const [query, setQuery] = useState('');
@@ -72,7 +62,9 @@ export default function SiteList() {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             ListHeaderComponent={siteCount > 0 ? header : null}
-            ListEmptyComponent={siteCount > 0 ? NoMatches : SiteListPlaceholder}
+            ListEmptyComponent={
+                siteCount > 0 ? <NoMatches title="No matching sites" /> : <SiteListPlaceholder />
+            }
             refreshControl={<PullToRefresh onRefresh={() => dispatch(reconnectRequested())} />}
         />
     );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
+import { UPDATING_MESSAGE } from '../../constants/connection';
 import { useNow } from '../../hooks/useNow';
 import { selectConnectionStatus } from '../../store/connection/slice';
 import { selectUser } from '../../store/session/slice';
@@ -25,7 +26,7 @@ export default function SiteListHeader() {
     const isConnecting = useSelector(selectConnectionStatus) === 'connecting';
 
     return (
-        <TabHeader title="Your sites" overline={isConnecting ? 'Updating…' : greeting}>
+        <TabHeader title="Your sites" overline={isConnecting ? UPDATING_MESSAGE : greeting}>
             {user?.canCreateSites && (
                 <IconButton
                     icon="plus"

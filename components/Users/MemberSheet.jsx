@@ -54,7 +54,7 @@ function MemberForm({ site, member, onClose }) {
     useSheetGuard(isDirty);
 
     const revocations = describeRevocations(member);
-    const isSteppingDown = member.isSelf && level !== member.level;
+    const isSelfDemotion = member.isSelf && level !== member.level;
 
     return (
         <>
@@ -64,7 +64,7 @@ function MemberForm({ site, member, onClose }) {
                     {revocations}
                 </InlineMessage>
             )}
-            {isSteppingDown && (
+            {isSelfDemotion && (
                 <InlineMessage icon="alert-circle" color={COLORS.warning}>
                     You will not be able to change your own level back.
                 </InlineMessage>

@@ -1,24 +1,24 @@
 import { generateCode } from '../support/accessCodes';
 import { createApiClient } from '../support/api';
-import { capture, captureLoadingAndError } from '../support/capture';
+import { captureScreen, captureLoadingAndError } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { LONG_CODE_LABEL } from '../support/longNames';
 
 test('code generator', async ({ phone, page, stack }) => {
     await phone.signInToSite('admin', 'Yard A');
     await phone.getButton('Generate code').click();
-    await capture(phone, 'code-generator');
+    await captureScreen(phone, 'code-generator');
 
     await page.getByLabel('Label (optional)').fill('Scaffold delivery');
     await phone.pickTime('Until', '2020-01-06T09:00');
-    await capture(phone, 'code-generator-invalid');
+    await captureScreen(phone, 'code-generator-invalid');
 
     await page.getByRole('radio', { name: '1 hour' }).click();
     const code = await generateCode(phone, 'Scaffold delivery');
-    await capture(phone, 'code-ready');
+    await captureScreen(phone, 'code-ready');
 
     await phone.getButton('Close sheet').click();
-    await capture(phone, 'code-close-dialog');
+    await captureScreen(phone, 'code-close-dialog');
 
     await phone.getButton('Close').click();
     await stack.simulator.enterCode('PL-1001', code);
@@ -26,32 +26,32 @@ test('code generator', async ({ phone, page, stack }) => {
     await phone.getButton('Back').click();
     await phone.openTab('Events');
     await expect(phone.getText('Key box keypad blocked')).toBeVisible();
-    await capture(phone, 'code-events');
+    await captureScreen(phone, 'code-events');
 });
 
 test('access codes', async ({ phone, page }) => {
     await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Access codes');
     await expect(phone.getText('Cleaners')).toBeVisible();
-    await capture(phone, 'codes');
+    await captureScreen(phone, 'codes');
 
     await phone.getButton('New code').click();
     await page.getByRole('radio', { name: '7 days' }).click();
     await generateCode(phone, LONG_CODE_LABEL);
     await expect(phone.getButton('Share')).toBeInViewport({ ratio: 1 });
-    await capture(phone, 'code-ready-long-label');
+    await captureScreen(phone, 'code-ready-long-label');
 
     await phone.getButton('Close sheet').click();
     await phone.getButton('Close').click();
     await phone.getButton(`Revoke the code for ${LONG_CODE_LABEL}`).click();
-    await capture(phone, 'codes-revoke-dialog');
+    await captureScreen(phone, 'codes-revoke-dialog');
 
     await phone.getButton('Cancel').click();
     await phone.goOffline();
-    await capture(phone, 'codes-offline');
+    await captureScreen(phone, 'codes-offline');
 
     await phone.getText('Fence repair').scrollIntoViewIfNeeded();
-    await capture(phone, 'codes-ended');
+    await captureScreen(phone, 'codes-ended');
 });
 
 test('access codes while loading, failed and empty', async ({ phone }) => {
@@ -63,7 +63,7 @@ test('access codes while loading, failed and empty', async ({ phone }) => {
     });
 
     await expect(phone.getText('No access codes')).toBeVisible();
-    await capture(phone, 'codes-empty');
+    await captureScreen(phone, 'codes-empty');
 });
 
 test('code generator with many locks, one of them offline', async ({ phone, page, stack }) => {
@@ -77,10 +77,10 @@ test('code generator with many locks, one of them offline', async ({ phone, page
     await phone.signInToSite('admin', 'Harbour Storage');
     await phone.getButton('Generate code').click();
     await expect(page.getByText('It accepts no codes')).toBeVisible();
-    await capture(phone, 'code-generator-offline-lock');
+    await captureScreen(phone, 'code-generator-offline-lock');
 
     await phone.getButton('Lock: Quay gate').click();
-    await capture(phone, 'code-generator-lock-choice');
+    await captureScreen(phone, 'code-generator-lock-choice');
 });
 
 test('code generator on a site without locks', async ({ phone, stack }) => {
@@ -89,5 +89,5 @@ test('code generator on a site without locks', async ({ phone, stack }) => {
     await phone.signInToSite('newAdmin', 'Timber Yard');
     await phone.getButton('Generate code').click();
     await expect(phone.getText('No locks on this site')).toBeVisible();
-    await capture(phone, 'code-generator-no-locks');
+    await captureScreen(phone, 'code-generator-no-locks');
 });

@@ -1,4 +1,4 @@
-import { capture, captureLoadingAndError, captureMail } from '../support/capture';
+import { captureScreen, captureLoadingAndError, captureMail } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { waitForMail } from '../support/mail';
 
@@ -7,15 +7,15 @@ test('alerts', async ({ phone, stack }) => {
     await stack.simulator.setState('CS-1001', 'open');
     await stack.simulator.setState('FS-1001', 'wet');
     const mail = await waitForMail(stack, 'Water detected');
-    await capture(phone, 'alerts-bell');
+    await captureScreen(phone, 'alerts-bell');
 
     await phone.getRow('Alerts').click();
     await expect(phone.getText('Water detected at Pump room')).toBeVisible();
-    await capture(phone, 'alerts');
+    await captureScreen(phone, 'alerts');
 
     await phone.goOffline();
     await expect(phone.getButton('Acknowledge').first()).toBeDisabled();
-    await capture(phone, 'alerts-offline');
+    await captureScreen(phone, 'alerts-offline');
 
     await phone.goOnline();
     await captureMail(phone, mail, 'mail-alert');
@@ -33,5 +33,5 @@ test('alerts while loading, failed and empty', async ({ phone, stack }) => {
     });
 
     await expect(phone.getText('No alerts')).toBeVisible();
-    await capture(phone, 'alerts-empty');
+    await captureScreen(phone, 'alerts-empty');
 });

@@ -1,25 +1,25 @@
-import { capture, captureLoadingAndError } from '../support/capture';
+import { captureScreen, captureLoadingAndError } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
 test('events', async ({ phone, page }) => {
     await phone.signIn('admin');
     await phone.openTab('Events');
     await expect(page.getByRole('listitem').first()).toBeVisible();
-    await capture(phone, 'events');
+    await captureScreen(phone, 'events');
 
     await phone.getButton('Site: All sites').click();
-    await capture(phone, 'events-filter');
+    await captureScreen(phone, 'events-filter');
 
     await page.getByRole('radio', { name: 'Yard A' }).click();
     await expect(page.getByRole('listitem').first()).toBeVisible();
-    await capture(phone, 'events-site');
+    await captureScreen(phone, 'events-site');
 
     await phone.getButton('Device: All devices').click();
-    await capture(phone, 'events-device-filter');
+    await captureScreen(phone, 'events-device-filter');
 
     await phone.getButton('Close sheet').click();
     await phone.goOffline();
-    await capture(phone, 'events-offline');
+    await captureScreen(phone, 'events-offline');
 });
 
 test('events while loading and after a failure', async ({ phone, stack }) => {
@@ -36,5 +36,5 @@ test('no events', async ({ phone }) => {
     await phone.signIn('newAdmin');
     await phone.openTab('Events');
     await expect(phone.getText('Nothing has happened yet')).toBeVisible();
-    await capture(phone, 'events-empty');
+    await captureScreen(phone, 'events-empty');
 });

@@ -1,17 +1,17 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
 test("a keyholder's screens", async ({ phone }) => {
     await phone.signIn('keyholder');
     await expect(phone.getText('Yard A')).toBeVisible();
-    await capture(phone, 'keyholder-sites');
+    await captureScreen(phone, 'keyholder-sites');
 
     await phone.openSite('Yard A');
     await expect(phone.getButton('Open Main gate')).toBeEnabled();
-    await capture(phone, 'keyholder-control');
+    await captureScreen(phone, 'keyholder-control');
 
     await phone.getButton('Site menu').click();
-    await capture(phone, 'keyholder-menu');
+    await captureScreen(phone, 'keyholder-menu');
 });
 
 test('screens that a keyholder may not use', async ({ phone, page }) => {
@@ -20,6 +20,6 @@ test('screens that a keyholder may not use', async ({ phone, page }) => {
     for (const route of ['access-codes', 'edit', 'pair-device', 'rules', 'users']) {
         await page.goto(`${siteUrl}/${route}`);
         await expect(phone.getText('Not available at your level')).toBeVisible();
-        await capture(phone, `not-permitted-${route}`);
+        await captureScreen(phone, `not-permitted-${route}`);
     }
 });

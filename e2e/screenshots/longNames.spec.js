@@ -1,5 +1,5 @@
 import { createApiClient } from '../support/api';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { LONG_DEVICE_NAME, LONG_EMAIL, LONG_SITE_NAME } from '../support/longNames';
 
@@ -20,48 +20,48 @@ test('a site and a lock with long names', async ({ phone, page }) => {
     await phone.getButton('Arm').click();
     await expect(phone.getHeading('Armed')).toBeVisible();
     await phone.getButton(`Open ${LONG_DEVICE_NAME}`).click();
-    await capture(phone, 'long-open-dialog');
+    await captureScreen(phone, 'long-open-dialog');
 
     await phone.getButton('Open').click();
     await expect(phone.getHeading('Disarmed')).toBeVisible();
-    await capture(phone, 'long-control');
+    await captureScreen(phone, 'long-control');
 
     await phone.getButton('Generate code').click();
-    await capture(phone, 'long-code-generator');
+    await captureScreen(phone, 'long-code-generator');
 
     await phone.getButton('Close sheet').click();
     await phone.getButton(`${LONG_DEVICE_NAME}, Open`).click();
     await expect(page.getByRole('listitem').first()).toBeVisible();
-    await capture(phone, 'long-device');
+    await captureScreen(phone, 'long-device');
 
     await phone.getButton('Back').click();
     await phone.getButton('Back').click();
-    await capture(phone, 'long-sites');
+    await captureScreen(phone, 'long-sites');
 
     await phone.openTab('Events');
     await expect(page.getByRole('listitem').first()).toBeVisible();
-    await capture(phone, 'long-events');
+    await captureScreen(phone, 'long-events');
 
     await phone.chooseOption('Device', LONG_DEVICE_NAME);
-    await capture(phone, 'long-events-filtered');
+    await captureScreen(phone, 'long-events-filtered');
 });
 
 test('a member with a long name', async ({ phone }) => {
     await phone.signIn(LONG_EMAIL);
     await phone.openTab('Settings');
     await expect(phone.getSwitch('Flood')).toBeEnabled();
-    await capture(phone, 'long-settings');
+    await captureScreen(phone, 'long-settings');
 
     await phone.openTab('Sites');
     await phone.openSite(LONG_SITE_NAME);
     await phone.openMenuItem('Users');
     await expect(phone.getRow('(you)')).toBeVisible();
-    await capture(phone, 'long-users');
+    await captureScreen(phone, 'long-users');
 
     await phone.getRow('(you)').click();
-    await capture(phone, 'long-member');
+    await captureScreen(phone, 'long-member');
 
     await phone.getButton('Close sheet').click();
     await phone.getRow('Tom Okafor').click();
-    await capture(phone, 'long-keyholder');
+    await captureScreen(phone, 'long-keyholder');
 });

@@ -1,4 +1,4 @@
-import { capture, captureLoadingAndError, captureMail } from '../support/capture';
+import { captureScreen, captureLoadingAndError, captureMail } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { LONG_EMAIL } from '../support/longNames';
 import { waitForMail } from '../support/mail';
@@ -7,7 +7,7 @@ import { inviteToMainGate, openUsers } from '../support/members';
 test('users', async ({ phone, page, stack }) => {
     await openUsers(phone, 'admin');
     await expect(phone.getRow('Tom Okafor')).toBeVisible();
-    await capture(phone, 'users');
+    await captureScreen(phone, 'users');
 
     for (const [rowText, name] of [
         ['Tom Okafor', 'users-keyholder'],
@@ -15,25 +15,25 @@ test('users', async ({ phone, page, stack }) => {
         ['sam.reid', 'users-invitation'],
     ]) {
         await phone.getRow(rowText).click();
-        await capture(phone, name);
+        await captureScreen(phone, name);
         await phone.getButton('Close sheet').click();
     }
 
     await phone.getRow('Marta Bell').click();
-    await capture(phone, 'users-manager');
+    await captureScreen(phone, 'users-manager');
     await phone.getButton('Remove from Yard A').click();
-    await capture(phone, 'users-remove');
+    await captureScreen(phone, 'users-remove');
     await phone.getButton('Cancel').click();
     await phone.getButton('Close sheet').click();
 
     await inviteToMainGate(phone, 'tom@example.com');
     await expect(page.getByText('already a member')).toBeVisible();
-    await capture(phone, 'users-invite-error');
+    await captureScreen(phone, 'users-invite-error');
 
     await page.getByLabel('E-mail address').fill(LONG_EMAIL);
     await phone.getButton('Send invitation').click();
     await expect(phone.getRow(LONG_EMAIL)).toBeVisible();
-    await capture(phone, 'users-invited');
+    await captureScreen(phone, 'users-invited');
     await captureMail(phone, await waitForMail(stack, 'invited you'), 'mail-invitation');
 });
 
@@ -46,11 +46,11 @@ test('users while loading, failed and alone', async ({ phone }) => {
     });
 
     await expect(phone.getText('Just you so far')).toBeVisible();
-    await capture(phone, 'users-empty');
+    await captureScreen(phone, 'users-empty');
 });
 
 test('users for a manager', async ({ phone }) => {
     await openUsers(phone, 'manager');
     await phone.getRow('Tom Okafor').click();
-    await capture(phone, 'users-as-manager');
+    await captureScreen(phone, 'users-as-manager');
 });

@@ -1,4 +1,4 @@
-import { capture, captureLoadingAndError } from '../support/capture';
+import { captureScreen, captureLoadingAndError } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { LONG_DEVICE_NAME } from '../support/longNames';
 import { chooseRuleClause } from '../support/rules';
@@ -8,11 +8,11 @@ test('rules', async ({ phone, page }) => {
     await phone.openLock('Main gate');
     await phone.openMenuItem('Rules');
     await expect(page.getByText('Last ran')).toBeVisible();
-    await capture(phone, 'rules');
+    await captureScreen(phone, 'rules');
 
     await phone.getRow('When Main gate is opened').click();
     await page.getByRole('radio', { name: 'Opens', exact: true }).click();
-    await capture(phone, 'rule-edit');
+    await captureScreen(phone, 'rule-edit');
 });
 
 test('rules with a long name', async ({ phone, page, stack }) => {
@@ -22,7 +22,7 @@ test('rules with a long name', async ({ phone, page, stack }) => {
     await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Rules');
     await expect(phone.getText('Has not run yet')).toBeVisible();
-    await capture(phone, 'rules-long-name');
+    await captureScreen(phone, 'rules-long-name');
 
     await phone.getButton('Add rule').click();
     await chooseRuleClause(phone, 'Trigger device', {
@@ -32,7 +32,7 @@ test('rules with a long name', async ({ phone, page, stack }) => {
     await chooseRuleClause(phone, 'Target device', { deviceName: 'CCTV', valueLabel: 'Arm' });
     await phone.getButton('Save rule').click();
     await expect(page.getByText('Another rule does the opposite')).toBeVisible();
-    await capture(phone, 'rule-conflict');
+    await captureScreen(phone, 'rule-conflict');
 });
 
 test('rules of a new site', async ({ phone }) => {
@@ -43,9 +43,9 @@ test('rules of a new site', async ({ phone }) => {
         openScreen: () => phone.openMenuItem('Rules'),
     });
     await expect(phone.getText('No rules yet')).toBeVisible();
-    await capture(phone, 'rules-empty');
+    await captureScreen(phone, 'rules-empty');
 
     await phone.getButton('Add the first rule').click();
     await phone.getButton('Save rule').click();
-    await capture(phone, 'rule-new');
+    await captureScreen(phone, 'rule-new');
 });

@@ -1,32 +1,32 @@
 import { createApiClient } from '../support/api';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
 test('settings', async ({ phone, page }) => {
     await phone.signIn('admin');
     await phone.openTab('Settings');
     await expect(phone.getSwitch('Flood')).toBeEnabled();
-    await capture(phone, 'settings');
+    await captureScreen(phone, 'settings');
 
     await phone.getRow('Device trouble').click();
     await phone.getSwitch('Wrong clock').click();
-    await capture(phone, 'settings-group');
+    await captureScreen(phone, 'settings-group');
     await phone.getButton('Close sheet').click();
 
     await phone.getSwitch('Invert colours for Riverside Depot').click();
     await page.mouse.wheel(0, 2000);
-    await capture(phone, 'settings-foot');
+    await captureScreen(phone, 'settings-foot');
 
     await phone.getButton('Test alerts').click();
     await phone.getSwitch('Permission granted').click();
-    await capture(phone, 'settings-test-alerts');
+    await captureScreen(phone, 'settings-test-alerts');
 
     await phone.getRow('Send a flood alert').click();
-    await capture(phone, 'alerts-banner');
+    await captureScreen(phone, 'alerts-banner');
 
     await phone.getButton('Dismiss alert').click();
     await phone.getButton('Sign out').scrollIntoViewIfNeeded();
-    await capture(phone, 'settings-denied');
+    await captureScreen(phone, 'settings-denied');
 });
 
 test('settings with many sites', async ({ phone, page, stack }) => {
@@ -37,10 +37,10 @@ test('settings with many sites', async ({ phone, page, stack }) => {
     await phone.signIn('admin');
     await phone.openTab('Settings');
     await phone.getRow('Choose a site').click();
-    await capture(phone, 'settings-site-chooser');
+    await captureScreen(phone, 'settings-site-chooser');
 
     await page.getByRole('radio', { name: 'Plot 2' }).click();
     await phone.getSwitch('Invert colours for Plot 2').click();
     await page.mouse.wheel(0, 2000);
-    await capture(phone, 'settings-many-sites');
+    await captureScreen(phone, 'settings-many-sites');
 });

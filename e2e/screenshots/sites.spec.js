@@ -1,65 +1,65 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { LONG_SITE_NAME } from '../support/longNames';
 
 test('sign-in', async ({ phone, page }) => {
     await page.goto('/');
     await expect(phone.getButton('Sign in')).toBeVisible();
-    await capture(phone, 'sign-in');
+    await captureScreen(phone, 'sign-in');
 
     await page.route('**/auth/provider', (route) => route.abort());
     await phone.getButton('Sign in').click();
     await expect(phone.getButton('Try again')).toBeVisible();
-    await capture(phone, 'sign-in-error');
+    await captureScreen(phone, 'sign-in-error');
 });
 
 test('site list', async ({ phone }) => {
     await phone.signIn('admin');
     await expect(phone.getText('Yard A')).toBeVisible();
-    await capture(phone, 'sites');
+    await captureScreen(phone, 'sites');
 });
 
 test('site list while loading and after a failure', async ({ phone, page }) => {
     await page.route('**/sites', () => {});
     await phone.signIn('admin');
-    await capture(phone, 'sites-loading');
+    await captureScreen(phone, 'sites-loading');
 
     await phone.goOffline();
     await expect(phone.getText('Could not load your sites')).toBeVisible();
-    await capture(phone, 'sites-error');
+    await captureScreen(phone, 'sites-error');
 });
 
 test('site list without an invitation', async ({ phone }) => {
     await phone.signIn('visitor@example.com');
     await expect(phone.getText('Ask for an invitation')).toBeVisible();
-    await capture(phone, 'sites-uninvited');
+    await captureScreen(phone, 'sites-uninvited');
 });
 
 test('adding a site', async ({ phone, page }) => {
     await phone.signIn('newAdmin');
     await expect(phone.getText('No sites yet – add one')).toBeVisible();
-    await capture(phone, 'sites-empty');
+    await captureScreen(phone, 'sites-empty');
 
     await phone.getButton('Add site').first().click();
     await phone.getButton('Save').click();
-    await capture(phone, 'site-form-error');
+    await captureScreen(phone, 'site-form-error');
 
     await phone.getRow('Time zone').click();
-    await capture(phone, 'site-form-time-zone');
+    await captureScreen(phone, 'site-form-time-zone');
 
     await phone.getButton('Close sheet').click();
     await page.getByLabel('Name', { exact: true }).fill(LONG_SITE_NAME);
     await phone.getButton('Save').click();
     await phone.openSite(LONG_SITE_NAME);
     await expect(phone.getText('Pair your first device')).toBeVisible();
-    await capture(phone, 'control-empty');
+    await captureScreen(phone, 'control-empty');
 });
 
 test('editing a site', async ({ phone }) => {
     await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Edit site');
-    await capture(phone, 'site-form');
+    await captureScreen(phone, 'site-form');
 
     await phone.getButton('Delete site').click();
-    await capture(phone, 'site-delete');
+    await captureScreen(phone, 'site-delete');
 });

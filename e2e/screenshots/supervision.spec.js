@@ -1,4 +1,4 @@
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 import { LONG_SITE_NAME } from '../support/longNames';
 import { runScheduledArm } from '../support/serverState';
@@ -15,24 +15,24 @@ function routeSites(page, editSites) {
 test('a power cut', async ({ phone, stack }) => {
     await phone.signIn('admin');
     await expect(phone.getText('1 needs attention')).toBeVisible();
-    await capture(phone, 'sites-problem');
+    await captureScreen(phone, 'sites-problem');
 
     await stack.simulator.setSitePower('North Compound', false);
     await expect(phone.getText('All devices are offline')).toBeVisible();
-    await capture(phone, 'sites-power-cut');
+    await captureScreen(phone, 'sites-power-cut');
 
     await phone.openSite('North Compound');
-    await capture(phone, 'control-power-cut');
+    await captureScreen(phone, 'control-power-cut');
 
     await phone.getButton('Compound gate, Offline').click();
-    await capture(phone, 'device-offline');
+    await captureScreen(phone, 'device-offline');
     await phone.getButton('Back').click();
 
     await stack.simulator.setSitePower('North Compound', true);
     await phone.getButton('Back').click();
     await phone.openTab('Events');
     await expect(phone.getText(/is back online/)).toHaveCount(4);
-    await capture(phone, 'events-problems');
+    await captureScreen(phone, 'events-problems');
 });
 
 test('several problems on one site', async ({ phone, stack }) => {
@@ -41,13 +41,13 @@ test('several problems on one site', async ({ phone, stack }) => {
     await stack.simulator.setState('CCTV-1003', 'disarmed');
     await phone.signIn('admin');
     await expect(phone.getText('1 more problem')).toBeVisible();
-    await capture(phone, 'sites-several-problems');
+    await captureScreen(phone, 'sites-several-problems');
 
     await phone.openSite('North Compound');
-    await capture(phone, 'control-several-problems');
+    await captureScreen(phone, 'control-several-problems');
 
     await phone.getButton('Plant keys has a low battery').click();
-    await capture(phone, 'control-problem-expanded');
+    await captureScreen(phone, 'control-problem-expanded');
 });
 
 test('a failed arm', async ({ phone, stack }) => {
@@ -59,25 +59,25 @@ test('a failed arm', async ({ phone, stack }) => {
     );
     await phone.signIn('admin');
     await expect(phone.getText(/^Did not arm at/)).toBeVisible();
-    await capture(phone, 'sites-failed-arm');
+    await captureScreen(phone, 'sites-failed-arm');
 
     await phone.openSite('Riverside Depot');
-    await capture(phone, 'control-failed-arm');
+    await captureScreen(phone, 'control-failed-arm');
 });
 
 test('a night visit', async ({ phone, page, stack }) => {
     await runScheduledArm(stack, 'Yard A');
     await phone.signInToSite('admin', 'Yard A');
     await phone.openMenuItem('Automatic re-arm');
-    await capture(phone, 'rearm-sheet');
+    await captureScreen(phone, 'rearm-sheet');
 
     await page.getByRole('radio', { name: 'After 15 minutes' }).click();
     await phone.getButton('Disarm').click();
     await expect(phone.getButton('Extend')).toBeVisible();
-    await capture(phone, 'control-rearm');
+    await captureScreen(phone, 'control-rearm');
 
     await phone.getButton('Site menu').click();
-    await capture(phone, 'site-menu-rearm');
+    await captureScreen(phone, 'site-menu-rearm');
 });
 
 for (const siteCount of [40, 1000]) {
@@ -97,10 +97,10 @@ for (const siteCount of [40, 1000]) {
         await expect(
             phone.getText(`${siteCount - 2} of ${siteCount.toLocaleString('en-GB')} sites armed`),
         ).toBeVisible();
-        await capture(phone, `sites-${siteCount}`);
+        await captureScreen(phone, `sites-${siteCount}`);
 
         await page.getByRole('searchbox').fill('quarry');
         await expect(phone.getText('No matching sites')).toBeVisible();
-        await capture(phone, `sites-${siteCount}-no-matches`);
+        await captureScreen(phone, `sites-${siteCount}-no-matches`);
     });
 }

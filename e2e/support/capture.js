@@ -9,7 +9,7 @@ const SIZES = (process.env.SCREENSHOT_SIZES ?? '390x844').split(',');
 const SERVER_ERROR = { status: 500, json: { errorCode: 'internal', message: 'Server error' } };
 
 /** Saves `screenshots/<size>/<name>.png` for each size in `SCREENSHOT_SIZES`. */
-export async function capture(phone, name) {
+export async function captureScreen(phone, name) {
     for (const size of SIZES) {
         test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
         const [width, height] = size.split('x').map(Number);
@@ -25,13 +25,13 @@ export async function captureLoadingAndError(phone, { name, url, openScreen }) {
     await phone.page.route(url, (route) => heldRoutes.push(route));
     await openScreen();
     await expect.poll(() => heldRoutes).not.toEqual([]);
-    await capture(phone, `${name}-loading`);
+    await captureScreen(phone, `${name}-loading`);
 
     const failRequest = (route) => route.fulfill(SERVER_ERROR);
     await phone.page.route(url, failRequest);
     await Promise.all(heldRoutes.map(failRequest));
     await expect(phone.getButton('Try again')).toBeVisible();
-    await capture(phone, `${name}-error`);
+    await captureScreen(phone, `${name}-error`);
     await phone.page.unroute(url);
     await phone.getButton('Try again').click();
 }
@@ -41,5 +41,5 @@ export async function captureMail(phone, mail, name) {
         route.fulfill({ contentType: 'text/html', body: mail.html }),
     );
     await phone.page.goto('/mail');
-    await capture(phone, name);
+    await captureScreen(phone, name);
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { buffers } from 'redux-saga';
 import { actionChannel, call, delay, put, race, select, take, takeEvery } from 'redux-saga/effects';
 import { ACTIONS, STATE_LABELS, TIMEOUT_MESSAGE } from '../../constants/devices';
+import { describeFailedAction } from '../../utils/devices';
 import { callApi } from '../callApi';
 import {
     isInterruption,
@@ -16,9 +17,10 @@ import { commandFinished, commandRequested } from './slice';
 
 // The server refuses a request that reaches it later than this.
 const COMMAND_EXPIRY_MS = 15_000;
-// The server reports a timeout after 30 s. Silence beyond that means that updates are being lost.
+// The server reports a timeout after 30 s. No result after that means that socket messages are lost.
 const RESULT_TIMEOUT_MS = 35_000;
 
+const OFFLINE_TOAST = { tone: 'warning', title: 'You are offline, so nothing was sent' };
 const UNKNOWN_RESULT_TOAST = {
     tone: 'warning',
     title: 'The result is not known yet',
@@ -65,7 +67,7 @@ function createFailureToast({ status, deviceName, action, errorMessage }) {
     }
     return {
         tone: 'error',
-        title: `${deviceName} did not ${ACTIONS[action].label.toLowerCase()}`,
+        title: describeFailedAction(deviceName, action),
         message: errorMessage,
     };
 }
@@ -99,10 +101,7 @@ function* runCommand(request) {
 function* handleCommandRequest({ payload: request }) {
     try {
         if (yield select(selectIsOnline)) yield call(runCommand, request);
-        else
-            yield put(
-                toastShown({ tone: 'warning', title: 'You are offline, so nothing was sent' }),
-            );
+        else yield put(toastShown(OFFLINE_TOAST));
     } catch (error) {
         Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
         yield put(errorToastShown(error));

@@ -65,7 +65,7 @@ function* loadCurrentSites() {
 }
 
 /** Runs from the end of a replay until the connection is interrupted. */
-function* synchronize({ shouldReloadFeed, serverTime }) {
+function* synchronizeState({ shouldReloadFeed, serverTime }) {
     const clockOffsetMs = new Date(serverTime) - Date.now();
     if (shouldReloadFeed) yield put(feedInvalidated());
     yield call(loadCurrentSites);
@@ -84,7 +84,7 @@ function* reconnectAfterDelay() {
 
 function* handleReplayEnd({ payload }) {
     try {
-        yield race([take(isInterruption), call(synchronize, payload)]);
+        yield race([take(isInterruption), call(synchronizeState, payload)]);
     } catch {
         yield call(reconnectAfterDelay);
     }

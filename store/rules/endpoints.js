@@ -3,14 +3,14 @@ import { api } from '../api';
 const RULES_PATH = '/sites/{siteId}/rules';
 const RULE_PATH = `${RULES_PATH}/{ruleId}`;
 
-const getRuleTags = (result, error, { siteId }) => [{ type: 'Rule', id: siteId }];
+const getSiteTags = (result, error, { siteId }) => [{ type: 'Rule', id: siteId }];
 
 const rulesApi = api.injectEndpoints({
     endpoints: (build) => ({
         listRules: build.query({
             query: (pathParams) => ({ path: RULES_PATH, pathParams }),
             transformResponse: ({ items }) => items,
-            providesTags: getRuleTags,
+            providesTags: getSiteTags,
         }),
         addRule: build.mutation({
             query: ({ siteId, ...body }) => ({
@@ -19,7 +19,7 @@ const rulesApi = api.injectEndpoints({
                 pathParams: { siteId },
                 body,
             }),
-            invalidatesTags: getRuleTags,
+            invalidatesTags: getSiteTags,
         }),
         updateRule: build.mutation({
             query: ({ siteId, ruleId, ...body }) => ({
@@ -28,11 +28,11 @@ const rulesApi = api.injectEndpoints({
                 pathParams: { siteId, ruleId },
                 body,
             }),
-            invalidatesTags: getRuleTags,
+            invalidatesTags: getSiteTags,
         }),
         deleteRule: build.mutation({
             query: (pathParams) => ({ method: 'DELETE', path: RULE_PATH, pathParams }),
-            invalidatesTags: getRuleTags,
+            invalidatesTags: getSiteTags,
         }),
     }),
 });

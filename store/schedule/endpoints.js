@@ -4,14 +4,14 @@ const ENTRIES_PATH = '/sites/{siteId}/schedule-entries';
 const ENTRY_PATH = `${ENTRIES_PATH}/{entryId}`;
 const OVERRIDES_PATH = '/sites/{siteId}/schedule-overrides';
 
-const getScheduleTags = (result, error, { siteId }) => [{ type: 'Schedule', id: siteId }];
+const getSiteTags = (result, error, { siteId }) => [{ type: 'Schedule', id: siteId }];
 
 const scheduleApi = api.injectEndpoints({
     endpoints: (build) => ({
         listScheduleEntries: build.query({
             query: (pathParams) => ({ path: ENTRIES_PATH, pathParams }),
             transformResponse: ({ items }) => items,
-            providesTags: getScheduleTags,
+            providesTags: getSiteTags,
         }),
         addScheduleEntries: build.mutation({
             query: ({ siteId, ...body }) => ({
@@ -20,7 +20,7 @@ const scheduleApi = api.injectEndpoints({
                 pathParams: { siteId },
                 body,
             }),
-            invalidatesTags: getScheduleTags,
+            invalidatesTags: getSiteTags,
         }),
         updateScheduleEntry: build.mutation({
             query: ({ siteId, entryId, ...body }) => ({
@@ -29,11 +29,11 @@ const scheduleApi = api.injectEndpoints({
                 pathParams: { siteId, entryId },
                 body,
             }),
-            invalidatesTags: getScheduleTags,
+            invalidatesTags: getSiteTags,
         }),
         deleteScheduleEntry: build.mutation({
             query: (pathParams) => ({ method: 'DELETE', path: ENTRY_PATH, pathParams }),
-            invalidatesTags: getScheduleTags,
+            invalidatesTags: getSiteTags,
         }),
         // The result of an override arrives on the socket, as the site's `nextEvent`.
         saveScheduleOverride: build.mutation({

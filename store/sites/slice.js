@@ -1,4 +1,5 @@
 import { createSelector, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { TRANSITIONAL_STATES } from '../../constants/devices';
 import { isInterruption } from '../connection/slice';
 import { siteStateReceived } from '../socketActions';
 import { sitesApi } from './endpoints';
@@ -41,8 +42,7 @@ function removeSite(state, siteId) {
 function markStale(state) {
     for (const site of Object.values(state.byId)) {
         site.stateVersion = 0;
-        if (site.cctvState === 'arming' || site.cctvState === 'disarming')
-            site.cctvState = 'unknown';
+        if (TRANSITIONAL_STATES.includes(site.cctvState)) site.cctvState = 'unknown';
     }
 }
 

@@ -1,12 +1,12 @@
 import { COLORS } from '../../constants/colors';
-import { ACTIONS, TIMEOUT_MESSAGE } from '../../constants/devices';
+import { TIMEOUT_MESSAGE } from '../../constants/devices';
 import { resolveStateColor } from '../colors';
-import { getDeviceIcon } from '../devices';
+import { describeFailedAction, getDeviceIcon } from '../devices';
 import { STATE_CHANGE_PHRASES } from './describeCause';
 
 function describeUnsuccessfulCommand({ deviceName, details }) {
     return {
-        title: `${deviceName} did not ${ACTIONS[details.action].label.toLowerCase()}`,
+        title: describeFailedAction(deviceName, details.action),
         note: details.errorMessage ?? TIMEOUT_MESSAGE,
         icon: 'alert-circle-outline',
         color: COLORS.warning,

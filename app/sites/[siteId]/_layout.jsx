@@ -13,13 +13,13 @@ export default function SiteLayout() {
     const { siteId } = useLocalSearchParams();
     const hasSite = useSelector((state) => selectSite(state, siteId) !== undefined);
     const isConnecting = useSelector((state) => selectConnectionStatus(state) === 'connecting');
-    const shouldLeave = !hasSite && !isConnecting;
+    const shouldDismiss = !hasSite && !isConnecting;
     useLoadDevices(hasSite ? siteId : undefined);
 
     useFocusEffect(
         useCallback(() => {
-            if (shouldLeave) router.dismissTo('/');
-        }, [shouldLeave]),
+            if (shouldDismiss) router.dismissTo('/');
+        }, [shouldDismiss]),
     );
 
     return hasSite ? <Stack screenOptions={STACK_OPTIONS} /> : <Screen />;

@@ -8,6 +8,7 @@ import EventList from '../../../../components/Events/EventList';
 import IconButton from '../../../../components/IconButton';
 import Screen from '../../../../components/Screen';
 import StackHeader from '../../../../components/StackHeader';
+import { UPDATING_MESSAGE } from '../../../../constants/connection';
 import { DEVICE_TYPES } from '../../../../constants/devices';
 import { useIsUpdating } from '../../../../hooks/useIsUpdating';
 import { useSite } from '../../../../hooks/useSite';
@@ -26,7 +27,7 @@ export default function DeviceScreen() {
         <IconButton icon="edit-2" label="Edit device" onPress={() => setIsEditing(true)} />
     );
     const subtitle = isUpdating
-        ? 'Updating…'
+        ? UPDATING_MESSAGE
         : joinParts(DEVICE_TYPES[device.type].label, site.name);
 
     return (

@@ -4,7 +4,7 @@ import RowGroup from '../RowGroup';
 import Sheet from '../Sheet';
 import PreferenceRow from './PreferenceRow';
 
-function describeGroup({ types }, preferences) {
+function describeCategory({ types }, preferences) {
     const enabledCount = types.filter((type) => preferences[type]).length;
     if (enabledCount === 0) return 'All off';
     return enabledCount === types.length
@@ -12,25 +12,25 @@ function describeGroup({ types }, preferences) {
         : `${enabledCount} of ${types.length} on`;
 }
 
-export default function AlertGroupRow({ group, preferences }) {
+export default function AlertCategoryRow({ category, preferences }) {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     return (
         <>
             <Row
-                icon={group.icon}
-                title={group.label}
-                subtitle={describeGroup(group, preferences)}
+                icon={category.icon}
+                title={category.label}
+                subtitle={describeCategory(category, preferences)}
                 onPress={() => setIsSheetOpen(true)}
             />
             <Sheet
                 visible={isSheetOpen}
-                title={group.label}
+                title={category.label}
                 subtitle="Alerts that are off still appear under the bell."
                 onClose={() => setIsSheetOpen(false)}
             >
                 <RowGroup>
-                    {group.types.map((type) => (
+                    {category.types.map((type) => (
                         <PreferenceRow key={type} name={type} preferences={preferences} />
                     ))}
                 </RowGroup>
