@@ -36,8 +36,7 @@ async function acceptCode(transaction, lock, accessCode) {
         accessCode.id,
         transaction.now,
     ]);
-    // Superseding a pending `open` would record a failure for a lock that is opening.
-    if (lock.pendingCommand?.action === 'open') return;
+    // A pending `open` is superseded too, because the lock may never have received it.
     sendCommand(transaction, lock, { action: 'open', cause: createCodeCause(accessCode) });
 }
 

@@ -97,14 +97,14 @@ test('a redelivered attempt does not reopen a lock that has closed since', async
     assert.deepEqual(await getLockActions(), ['open']);
 });
 
-test('a code typed again while the lock is opening sends no second command', async () => {
-    const { generateCode, enterCode, getLockActions } = await createLockedSite(server);
+test('a valid code is answered while an earlier open is still pending', async () => {
+    const { site, lock, generateCode, enterCode, getLockActions } = await createLockedSite(server);
     const { code } = await generateCode();
+    await site.admin.post(`${lock.path}/commands`, { action: 'open' });
+
     await enterCode(code);
 
-    await enterCode(code, getTimeAfterStart(SECOND_MS));
-
-    assert.deepEqual(await getLockActions(), ['open']);
+    assert.deepEqual(await getLockActions(), ['open', 'open']);
 });
 
 test('a code opens the lock again on a later visit', async () => {
