@@ -59,11 +59,13 @@ const getRepeatValues = (alert) => [
     alert.recipientUserId,
 ];
 
+/** `message` must match too, because one type can cover two conditions, such as jammed and forced. */
 export function findMailedRepeat(database, alert, createdAfter) {
     return queryRow(
         database,
-        `SELECT id FROM alerts WHERE ${REPEATED_ALERT_SQL} AND is_mailed AND created_at > $5 LIMIT 1`,
-        [...getRepeatValues(alert), createdAfter],
+        `SELECT id FROM alerts
+         WHERE ${REPEATED_ALERT_SQL} AND message = $5 AND is_mailed AND created_at > $6 LIMIT 1`,
+        [...getRepeatValues(alert), alert.message, createdAfter],
     );
 }
 

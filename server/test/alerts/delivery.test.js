@@ -4,7 +4,13 @@ import { test } from 'node:test';
 import { MINUTE_MS } from '../../src/time.js';
 import { createAlert, PREFERENCES_PATH } from '../support/alerts.js';
 import { connectPushGateway, connectSocket } from '../support/connectSocket.js';
-import { addMember, createSite, createUser, pairDevice } from '../support/fixtures.js';
+import {
+    addMember,
+    createSite,
+    createSiteWithLock,
+    createUser,
+    pairDevice,
+} from '../support/fixtures.js';
 import { deliverMail, deliverMailAndListRecipients } from '../support/mailServer.js';
 import { OWNER_EMAIL, useTestServer } from '../support/testServer.js';
 
@@ -122,6 +128,16 @@ test('the mail limit is separate for each device and alert type', async () => {
     await reportFlood(await pairFloodSensor(site));
 
     assert.equal((await deliverMail(server)).length, 3);
+});
+
+test('a lock that is forced just after it jammed is mailed as forced too', async () => {
+    const { lock } = await createSiteWithLock(server);
+    await server.deviceNetwork.report(lock, 'closed', { faultType: 'jammed' });
+
+    await server.deviceNetwork.report(lock, 'open', { faultType: 'forced' });
+
+    const subjects = (await deliverMail(server)).map(({ subject }) => subject);
+    assert.deepEqual(subjects.sort(), ['Yard A: Gate is jammed', 'Yard A: Gate was forced']);
 });
 
 test('a report that is delivered twice is pushed once', async () => {
