@@ -97,6 +97,17 @@ test('an invitation that is sent during the first sign-in is accepted', async ()
     assert.deepEqual(await readLevels(invitee), ['user']);
 });
 
+test('a sign-in fails if its invitation cannot be accepted', async () => {
+    await createInvitation(await createSite(server));
+    const { pool } = server.context;
+    await pool.query("ALTER TABLE memberships ADD CONSTRAINT no_users CHECK (level <> 'user')");
+    server.cleanupCallbacks.push(() =>
+        pool.query('ALTER TABLE memberships DROP CONSTRAINT no_users'),
+    );
+
+    await assert.rejects(signInAsInvitee(server), { constraint: 'no_users' });
+});
+
 for (const [ageMs, levels] of [
     [7 * DAY_MS - 1, ['user']],
     [7 * DAY_MS, []],
