@@ -8,8 +8,6 @@ const ACCESS_MESSAGE_NAMES = [
     'site:removed',
     'camera:changed',
 ];
-// Covers the messages that are lost while the notification listener is disconnected.
-export const CHECK_INTERVAL_MS = 15_000;
 
 /** Ends a viewer's video when their access ends or the site's camera settings change. */
 export function createAccessMonitor(context) {
@@ -28,11 +26,7 @@ export function createAccessMonitor(context) {
     /** @param viewer `{ grant, site, output }`, where `site` came from `authorizeGrant`. */
     function watchViewer(viewer) {
         viewers.add(viewer);
-        const timer = setInterval(checkViewer, CHECK_INTERVAL_MS, viewer);
-        finished(viewer.output, () => {
-            clearInterval(timer);
-            viewers.delete(viewer);
-        });
+        finished(viewer.output, () => viewers.delete(viewer));
         // A message can have arrived between the authorisation and this call.
         checkViewer(viewer);
     }
@@ -48,6 +42,7 @@ export function createAccessMonitor(context) {
     return {
         watchViewer,
         handleMessage,
+        checkAllViewers: () => viewers.forEach(checkViewer),
         stop: () => viewers.forEach(({ output }) => output.destroy()),
     };
 }

@@ -22,6 +22,7 @@ export default async function registerLiveViewRoutes(app) {
     const relayPool = createRelayPool(context);
     const accessMonitor = createAccessMonitor(context);
     app.onRealtimeMessage(accessMonitor.handleMessage);
+    app.onRealtimeMessageLoss(accessMonitor.checkAllViewers);
     app.addHook('preClose', async () => {
         relayPool.stop();
         accessMonitor.stop();

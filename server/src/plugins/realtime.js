@@ -6,6 +6,8 @@ export default fastifyPlugin(async function registerRealtime(app) {
     // A feature that holds other connections open subscribes here, to learn when access ends.
     const messageHandlers = new Set();
     app.decorate('onRealtimeMessage', (handleMessage) => messageHandlers.add(handleMessage));
+    const lossHandlers = new Set();
+    app.decorate('onRealtimeMessageLoss', (handleLoss) => lossHandlers.add(handleLoss));
 
     let listener;
     const socketServer = createSocketServer(app.server, {
@@ -18,6 +20,7 @@ export default fastifyPlugin(async function registerRealtime(app) {
     app.addHook('onListen', async () => {
         listener = startNotificationListener(app.context, {
             onMessage: (message) => messageHandlers.forEach((handle) => handle(message)),
+            onMessageLoss: () => lossHandlers.forEach((handle) => handle()),
             onDisconnect: socketServer.dropConnections,
         });
     });

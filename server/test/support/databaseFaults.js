@@ -23,6 +23,17 @@ export async function startDatabaseOutage(server) {
     return { end };
 }
 
+/** Ends the connection on which the server listens for realtime messages, and no other. */
+export function dropListenerConnection(server) {
+    return waitUntil(async () => {
+        const { rowCount } = await server.context.pool.query(
+            `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+             WHERE datname = current_database() AND query = 'SELECT 1'`,
+        );
+        return rowCount > 0;
+    });
+}
+
 /** Holds the site's row lock in an open transaction of `client`, until `commit` is called. */
 export async function holdSiteLock(server, site) {
     const client = new pg.Client(server.context.settings.databaseUrl);
