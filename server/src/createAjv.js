@@ -2,7 +2,7 @@ import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import addKeywords from 'ajv-keywords';
 
-/** Returns a validator factory that knows the keywords of `schemas.js`. */
+/** Returns an Ajv instance that knows the keywords of `schemas.js`. */
 export function createAjv(options) {
     const ajv = new Ajv({
         useDefaults: true,

@@ -7,7 +7,7 @@ import { changeSchedule } from './advanceSchedule.js';
 import { findNextOccurrence, getAmendedOccurrence } from './occurrences.js';
 import { deleteOverrides } from './queries.js';
 
-// Skips travel in every `site:cctv` message, whose size is limited.
+// Skips are included in every `site:cctv` message, whose size is limited.
 export const MAX_SKIP_COUNT = 14;
 
 function createSkip({ site }, { newAt, newAction }) {

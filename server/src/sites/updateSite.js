@@ -14,6 +14,7 @@ export async function updateSite(transaction, changes, { membership, cause }) {
 
     const previousTimeZone = site.timeZone;
     site.timeZone = resolveTimeZone(changes.timeZone ?? previousTimeZone);
-    if (site.timeZone !== previousTimeZone)
+    if (site.timeZone !== previousTimeZone) {
         await resetSchedule(transaction, previousTimeZone, cause);
+    }
 }

@@ -18,7 +18,7 @@ function endReportLimits(transaction) {
 
 /**
  * The last step of every site transaction: does what is due, and sets `site.nextCheckAt`.
- * It runs no query unless it sends a command or raises an alert.
+ * It runs no query unless it raises an alert.
  */
 export async function superviseSite(transaction) {
     const deadlines = [

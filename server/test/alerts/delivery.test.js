@@ -26,14 +26,14 @@ async function reportFlood(sensor) {
 
 /** Returns the names of the alert messages that `user` receives because of `runAction`. */
 async function recordAlertMessages(user, runAction) {
-    const phone = await connectSocket(server, user);
+    const client = await connectSocket(server, user);
     const gateway = await connectPushGateway(server, user);
     await runAction();
     // Messages arrive in commit order, so `session:ended` follows every alert.
     await user.delete('/auth/session');
-    await phone.waitForPayload('session:ended');
+    await client.waitForPayload('session:ended');
     await gateway.waitForPayload('session:ended');
-    const names = [...phone.messages, ...gateway.messages].map(({ name }) => name);
+    const names = [...client.messages, ...gateway.messages].map(({ name }) => name);
     return names.filter((name) => name.startsWith('alert:'));
 }
 

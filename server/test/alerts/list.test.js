@@ -65,11 +65,11 @@ test("a removed member no longer sees the site's alerts", async () => {
 
 test('acknowledging tells the other members who is dealing with it', async () => {
     const { site, member } = await createSiteWithMember(server, { level: 'user', name: 'Tom' });
-    const phone = await connectSocket(server, site.admin);
+    const client = await connectSocket(server, site.admin);
 
     await member.post((await createAlert(server, site)).path);
 
-    assert.equal((await phone.waitForPayload('alert:acknowledged')).acknowledgedByName, 'Tom');
+    assert.equal((await client.waitForPayload('alert:acknowledged')).acknowledgedByName, 'Tom');
 });
 
 test('the first acknowledgement stays', async () => {

@@ -117,15 +117,15 @@ test('signing out revokes the token', async () => {
 
 test('signing out ends the sockets of that session only', async () => {
     const user = await createUser(server);
-    const phone = await connectSocket(server, user);
+    const client = await connectSocket(server, user);
     const otherToken = await createSession(server.context, user.id);
-    const otherPhone = await connectSocket(server, { token: otherToken });
+    const otherClient = await connectSocket(server, { token: otherToken });
 
     await user.delete('/auth/session');
 
-    await waitUntil(() => phone.socket.disconnected);
-    assert.equal(phone.socket.active, false);
-    assert.equal(otherPhone.socket.connected, true);
+    await waitUntil(() => client.socket.disconnected);
+    assert.equal(client.socket.active, false);
+    assert.equal(otherClient.socket.connected, true);
 });
 
 test('a verified address in ADMIN_EMAILS can create sites, in any letter case', async () => {

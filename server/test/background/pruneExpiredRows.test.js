@@ -50,7 +50,7 @@ test('invitations are pruned 30 days after they expire', async () => {
 
 test('events are kept', async () => {
     await createHistory();
-    const eventCount = await countRowsAfterPruning('events', START_TIME);
+    const { rowCount: eventCount } = await server.context.pool.query('SELECT FROM events');
 
     assert.equal(await countRowsAfterPruning('events', addDays(START_TIME, 3650)), eventCount);
 });

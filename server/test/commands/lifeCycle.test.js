@@ -48,11 +48,14 @@ test('a confirmed command is credited to the member who sent it', async () => {
 
 test('members are told of a timeout after 30 seconds', async () => {
     const { site } = await createArmingSite();
-    const phone = await connectSocket(server, site.admin);
+    const client = await connectSocket(server, site.admin);
 
     await server.advanceTime(COMMAND_TIMEOUT_MS);
 
-    const command = await phone.waitForPayload('command:update', ({ status }) => status !== 'sent');
+    const command = await client.waitForPayload(
+        'command:update',
+        ({ status }) => status !== 'sent',
+    );
     assert.equal(command.status, 'timeout');
 });
 

@@ -32,10 +32,10 @@ test('deleting a device fails its pending command', async () => {
     const site = await createSite(server);
     const lock = await pairDevice(server, site, { type: 'padlock', state: 'closed' });
     await site.admin.post(`${lock.path}/commands`, { action: 'open' });
-    const phone = await connectSocket(server, site.admin);
+    const client = await connectSocket(server, site.admin);
 
     await site.admin.delete(lock.path);
 
-    await phone.waitForPayload('device:removed');
-    assert.equal(phone.getPayloads('command:update').at(-1)?.status, 'failed');
+    await client.waitForPayload('device:removed');
+    assert.equal(client.getPayloads('command:update').at(-1)?.status, 'failed');
 });

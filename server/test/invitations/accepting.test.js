@@ -80,12 +80,12 @@ test('an existing user with an unverified address does not gain the site', async
 test('an existing user gains the site at once, on an open socket too', async () => {
     const site = await createSite(server);
     const invitee = await signInAsInvitee(server);
-    const phone = await connectSocket(server, invitee);
+    const client = await connectSocket(server, invitee);
 
     const invitation = await createInvitation(site);
 
     assert.equal(invitation.status, 'accepted');
-    assert.equal((await phone.waitForPayload('membership:changed')).siteId, site.id);
+    assert.equal((await client.waitForPayload('membership:changed')).siteId, site.id);
     assert.deepEqual(await readLevels(invitee), ['user']);
 });
 

@@ -8,7 +8,7 @@ import { resolveDestination } from '../../src/live-view/resolveDestination.js';
 // Every lookup here is fake, and nothing opens a connection.
 const createLookup = (addresses) => async () => addresses.map((address) => ({ address }));
 
-function resolveTo(addresses, allowedNetworks = []) {
+function resolveAddresses(addresses, allowedNetworks = []) {
     return resolveDestination('camera.invalid', {
         allowedNetworks,
         lookup: createLookup(addresses),
@@ -27,7 +27,7 @@ for (const address of [
     '224.0.0.1',
 ]) {
     test(`${address} is refused by default`, async () => {
-        await assert.rejects(resolveTo([address]), { reason: 'refusedAddress' });
+        await assert.rejects(resolveAddresses([address]), { reason: 'refusedAddress' });
     });
 }
 
@@ -37,20 +37,22 @@ for (const [address, expectedHost] of [
     ['2001:db8::5', '[2001:db8::5]'],
 ]) {
     test(`${address} is allowed by default`, async () => {
-        assert.equal(await resolveTo([address]), expectedHost);
+        assert.equal(await resolveAddresses([address]), expectedHost);
     });
 }
 
 test('a listed loopback network is allowed', async () => {
-    assert.equal(await resolveTo(['127.0.0.1'], ['fd00::/8', '127.0.0.0/8']), '127.0.0.1');
+    assert.equal(await resolveAddresses(['127.0.0.1'], ['fd00::/8', '127.0.0.0/8']), '127.0.0.1');
 });
 
 test('with allowed networks, an address outside them is refused', async () => {
-    await assert.rejects(resolveTo(['192.168.1.64'], ['10.0.0.0/8']), { reason: 'refusedAddress' });
+    await assert.rejects(resolveAddresses(['192.168.1.64'], ['10.0.0.0/8']), {
+        reason: 'refusedAddress',
+    });
 });
 
 test('of several addresses, only an allowed one is returned', async () => {
-    assert.equal(await resolveTo(['127.0.0.1', '192.168.1.64']), '192.168.1.64');
+    assert.equal(await resolveAddresses(['127.0.0.1', '192.168.1.64']), '192.168.1.64');
 });
 
 test('a failed lookup is an unknown host', async () => {

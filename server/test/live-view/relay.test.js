@@ -101,7 +101,7 @@ test('a camera that stops sending ends the video at the stall timeout', () => {
     assert.deepEqual([output.writableEnded, source.signal.aborted], [true, true]);
 });
 
-function streamFor(durationMs) {
+function streamKeyframes(durationMs) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 1000) {
         sendFragments('key');
         mock.timers.tick(1000);
@@ -112,7 +112,7 @@ test('the stream ends at the idle timeout after the last viewer leaves', async (
     sendFragments('key1');
     await closeViewer(addViewer());
 
-    streamFor(IDLE_TIMEOUT_MS);
+    streamKeyframes(IDLE_TIMEOUT_MS);
 
     assert.equal(source.signal.aborted, true);
 });
@@ -122,7 +122,7 @@ test('a viewer who returns before the idle timeout keeps the stream', async () =
     await closeViewer(addViewer());
     addViewer();
 
-    streamFor(2 * IDLE_TIMEOUT_MS);
+    streamKeyframes(2 * IDLE_TIMEOUT_MS);
 
     assert.equal(source.signal.aborted, false);
 });
@@ -134,10 +134,20 @@ test('a viewer past the limit is refused', async () => {
     await assert.rejects(addViewer().mimeType, { reason: 'viewerLimit' });
 });
 
-test('at the relay limit another camera is refused, and a watched one is shared', () => {
+function createFullPool() {
     const pool = createRelayPool({ createCameraInput: createPendingPromise });
     const relays = Array.from({ length: MAX_RELAY_COUNT }, (_, id) => pool.getRelay({ id }));
+    return { pool, relays };
+}
+
+test('at the relay limit another camera is refused', () => {
+    const { pool } = createFullPool();
 
     assert.throws(() => pool.getRelay({ id: 'another' }), { reason: 'relayLimit' });
+});
+
+test('at the relay limit a watched camera is shared', () => {
+    const { pool, relays } = createFullPool();
+
     assert.equal(pool.getRelay({ id: 0 }), relays[0]);
 });

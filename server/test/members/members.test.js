@@ -47,11 +47,11 @@ test('grants do not survive a promotion and a demotion', async () => {
 
 test("a change of level reaches the member's socket", async () => {
     const { site, member } = await createSiteWithMember(server, { level: 'user' });
-    const phone = await connectSocket(server, member);
+    const client = await connectSocket(server, member);
 
     await site.admin.patch(member.path, { level: 'manager' });
 
-    assert.equal((await phone.waitForPayload('membership:changed')).siteId, site.id);
+    assert.equal((await client.waitForPayload('membership:changed')).siteId, site.id);
 });
 
 test('the feed records a change of level', async () => {
@@ -72,14 +72,14 @@ test('saving the same access appends no event', async () => {
 
 test('a removed member is told, and receives no later event of the site', async () => {
     const { site, member } = await createSiteWithMember(server, { level: 'user' });
-    const phone = await connectSocket(server, member);
+    const client = await connectSocket(server, member);
 
     await site.admin.delete(member.path);
     await member.delete('/auth/session');
 
-    await phone.waitForPayload('session:ended');
+    await client.waitForPayload('session:ended');
     assert.deepEqual(
-        phone.messages.map(({ name }) => name),
+        client.messages.map(({ name }) => name),
         ['replay:end', 'membership:removed', 'session:ended'],
     );
 });

@@ -13,25 +13,25 @@ import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-const getSequenceNumbers = (phone) => map(phone.getPayloads('event:new'), 'sequenceNumber');
-const shouldReloadFeed = (phone) => phone.getPayloads('replay:end')[0].shouldReloadFeed;
+const getSequenceNumbers = (client) => map(client.getPayloads('event:new'), 'sequenceNumber');
+const shouldReloadFeed = (client) => client.getPayloads('replay:end')[0].shouldReloadFeed;
 
 test('the events after the last seen one are replayed', async () => {
     const site = await createSite(server);
     const events = await appendEvents(server, site, 4);
 
-    const phone = await connectSocket(server, site.admin, { [site.id]: events[1].id });
+    const client = await connectSocket(server, site.admin, { [site.id]: events[1].id });
 
-    assert.deepEqual(getSequenceNumbers(phone), [3, 4]);
+    assert.deepEqual(getSequenceNumbers(client), [3, 4]);
 });
 
 test('a site that the client does not list is not replayed', async () => {
     const site = await createSite(server);
     await appendEvents(server, site);
 
-    const phone = await connectSocket(server, site.admin, {});
+    const client = await connectSocket(server, site.admin, {});
 
-    assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [[], false]);
+    assert.deepEqual([getSequenceNumbers(client), shouldReloadFeed(client)], [[], false]);
 });
 
 test('300 missed events are replayed in order, and none of a site left meanwhile', async () => {
@@ -41,37 +41,40 @@ test('300 missed events are replayed in order, and none of a site left meanwhile
     await appendEvents(server, removedSite, 3);
     await removedSite.admin.delete(member.path);
 
-    const phone = await connectSocket(server, member, { [site.id]: null, [removedSite.id]: null });
+    const client = await connectSocket(server, member, { [site.id]: null, [removedSite.id]: null });
 
-    assert.deepEqual(map(phone.getPayloads('event:new'), 'id'), map(events, 'id'));
+    assert.deepEqual(map(client.getPayloads('event:new'), 'id'), map(events, 'id'));
 });
 
 test('500 missed events are replayed', async () => {
     const site = await createSite(server);
     await appendEvents(server, site, MAX_REPLAYED_EVENTS_PER_SITE);
 
-    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+    const client = await connectSocket(server, site.admin, { [site.id]: null });
 
-    assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [range(1, 501), false]);
+    assert.deepEqual(
+        [getSequenceNumbers(client), shouldReloadFeed(client)],
+        [range(1, 501), false],
+    );
 });
 
 test('501 missed events ask for a reload, and live events continue', async () => {
     const site = await createSite(server);
     await appendEvents(server, site, MAX_REPLAYED_EVENTS_PER_SITE + 1);
 
-    const phone = await connectSocket(server, site.admin, { [site.id]: null });
-    await appendAndReceiveEvent(server, phone, site);
+    const client = await connectSocket(server, site.admin, { [site.id]: null });
+    await appendAndReceiveEvent(server, client, site);
 
-    assert.deepEqual([getSequenceNumbers(phone), shouldReloadFeed(phone)], [[502], true]);
+    assert.deepEqual([getSequenceNumbers(client), shouldReloadFeed(client)], [[502], true]);
 });
 
 test('a last event id that the site does not have asks for a reload', async () => {
     const site = await createSite(server);
     await appendEvents(server, site);
 
-    const phone = await connectSocket(server, site.admin, { [site.id]: randomUUID() });
+    const client = await connectSocket(server, site.admin, { [site.id]: randomUUID() });
 
-    assert.equal(shouldReloadFeed(phone), true);
+    assert.equal(shouldReloadFeed(client), true);
 });
 
 for (const lastEventIds of ['text', [], { '\u0000': null }]) {
@@ -85,14 +88,14 @@ for (const lastEventIds of ['text', [], { '\u0000': null }]) {
 test('a notification that arrives after its event was replayed is not delivered', async () => {
     const site = await createSite(server);
     const [event] = await appendEvents(server, site);
-    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+    const client = await connectSocket(server, site.admin, { [site.id]: null });
 
     await publishMessages(server.context.pool, [
         { room: getSiteRoom(site.id), name: 'event:new', payload: event },
     ]);
 
-    await appendAndReceiveEvent(server, phone, site);
-    assert.deepEqual(getSequenceNumbers(phone), [1, 2]);
+    await appendAndReceiveEvent(server, client, site);
+    assert.deepEqual(getSequenceNumbers(client), [1, 2]);
 });
 
 test('each event arrives once and in order while writers run during the handshake', async () => {
@@ -112,16 +115,16 @@ test('each event arrives once and in order while writers run during the handshak
             const lastSeenEvent = (await appendEvents(server, site, seenCount)).at(-1);
             await appendEvents(server, site, missedCount);
 
-            const [phone] = await Promise.all([
+            const [client] = await Promise.all([
                 connectSocket(server, site.admin, { [site.id]: lastSeenEvent?.id ?? null }),
                 ...writers.map(async (batchSizes) => {
                     for (const batchSize of batchSizes) await appendEvents(server, site, batchSize);
                 }),
             ]);
-            await appendAndReceiveEvent(server, phone, site);
+            await appendAndReceiveEvent(server, client, site);
 
             const eventCount = seenCount + missedCount + sum(writers.flat()) + 1;
-            assert.deepEqual(getSequenceNumbers(phone), range(seenCount + 1, eventCount + 1));
+            assert.deepEqual(getSequenceNumbers(client), range(seenCount + 1, eventCount + 1));
         },
     );
 

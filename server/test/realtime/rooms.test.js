@@ -23,46 +23,46 @@ for (const token of [undefined, 'unknown', { hash: 1 }]) {
 test('another member sees each step of a command', async () => {
     const site = await createSite(server);
     const recorder = await pairDevice(server, site, { type: 'cctv', state: 'disarmed' });
-    const phone = await connectSocket(server, await addMember(server, site, { level: 'user' }));
+    const client = await connectSocket(server, await addMember(server, site, { level: 'user' }));
 
     await site.admin.post(`${site.path}/cctv-commands`, { action: 'arm' });
     await server.deviceNetwork.confirmLastCommand(recorder);
 
-    await phone.waitForPayload('site:cctv', ({ cctvState }) => cctvState === 'armed');
-    assert.deepEqual(map(phone.getPayloads('command:update'), 'status'), ['sent', 'confirmed']);
-    assert.deepEqual(map(phone.getPayloads('device:state'), 'pending'), [true, false]);
-    assert.deepEqual(map(phone.getPayloads('site:cctv'), 'cctvState'), ['arming', 'armed']);
+    await client.waitForPayload('site:cctv', ({ cctvState }) => cctvState === 'armed');
+    assert.deepEqual(map(client.getPayloads('command:update'), 'status'), ['sent', 'confirmed']);
+    assert.deepEqual(map(client.getPayloads('device:state'), 'pending'), [true, false]);
+    assert.deepEqual(map(client.getPayloads('site:cctv'), 'cctvState'), ['arming', 'armed']);
 });
 
 test('a live event equals its record in the feed', async () => {
     const site = await createSite(server);
-    const phone = await connectSocket(server, site.admin);
+    const client = await connectSocket(server, site.admin);
 
     await pairDevice(server, site, { type: 'padlock' });
 
     const { body } = await site.admin.get('/events');
-    assert.deepEqual(await phone.waitForPayload('event:new'), body.items[0]);
+    assert.deepEqual(await client.waitForPayload('event:new'), body.items[0]);
 });
 
 test('nothing arrives from the site of another member', async () => {
     const site = await createSite(server);
     const otherSite = await createSite(server);
-    const phone = await connectSocket(server, site.admin);
+    const client = await connectSocket(server, site.admin);
 
     await pairDevice(server, otherSite, { type: 'padlock', state: 'open' });
 
-    await appendAndReceiveEvent(server, phone, site);
-    assert.ok(!JSON.stringify(phone.messages).includes(otherSite.id));
+    await appendAndReceiveEvent(server, client, site);
+    assert.ok(!JSON.stringify(client.messages).includes(otherSite.id));
 });
 
 test('an open socket joins the room of a site that its user creates', async () => {
     const { admin } = await createSite(server);
-    const phone = await connectSocket(server, admin);
+    const client = await connectSocket(server, admin);
 
     const newSite = await createSite(server, { admin });
     await appendEvents(server, newSite);
 
-    assert.equal((await phone.waitForPayload('event:new')).siteId, newSite.id);
+    assert.equal((await client.waitForPayload('event:new')).siteId, newSite.id);
 });
 
 test('a push gateway gets alerts and nothing else, from a new site too', async () => {
@@ -79,23 +79,23 @@ test('a push gateway gets alerts and nothing else, from a new site too', async (
 
 test('members are told that their site was deleted', async () => {
     const site = await createSite(server);
-    const phone = await connectSocket(server, await addMember(server, site, { level: 'user' }));
+    const client = await connectSocket(server, await addMember(server, site, { level: 'user' }));
 
     await site.admin.delete(site.path);
 
-    assert.equal((await phone.waitForPayload('site:removed')).siteId, site.id);
+    assert.equal((await client.waitForPayload('site:removed')).siteId, site.id);
 });
 
 test('a socket is closed when the listener drops, and replays when it returns', async () => {
     const site = await createSite(server);
-    const phone = await connectSocket(server, site.admin, { [site.id]: null });
+    const client = await connectSocket(server, site.admin, { [site.id]: null });
 
     const outage = await startDatabaseOutage(server);
-    await waitUntil(() => phone.socket.disconnected);
+    await waitUntil(() => client.socket.disconnected);
     await outage.end();
     const [event] = await appendEvents(server, site);
 
-    assert.equal((await phone.waitForPayload('event:new')).id, event.id);
+    assert.equal((await client.waitForPayload('event:new')).id, event.id);
 });
 
 test('a client whose handshake meets a database outage keeps reconnecting', async () => {

@@ -13,7 +13,7 @@ import {
 } from './scheduleFixtures.js';
 
 const server = useTestServer();
-const runAt = (site, instant) => runScheduleAt(server, site, instant);
+const runTasksAt = (site, instant) => runScheduleAt(server, site, instant);
 
 async function disarmManually(site, instant) {
     server.setTime(instant);
@@ -24,32 +24,32 @@ async function disarmManually(site, instant) {
 test('a missed arm runs when the server returns', async () => {
     const site = await createScheduledSite(server, MONDAY_ARM);
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:20Z'), ['arm']);
 });
 
 test('only the latest missed occurrence runs', async () => {
     const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
 
-    assert.deepEqual(await runAt(site, '2027-01-14T23:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-14T23:00Z'), ['arm']);
 });
 
 test('a missed disarm runs 15 minutes late', async () => {
     const site = await createScheduledSite(server, DAILY_DISARM);
 
-    assert.deepEqual(await runAt(site, '2027-01-12T07:15Z'), ['disarm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-12T07:15Z'), ['disarm']);
 });
 
 test('a missed disarm does not run any later', async () => {
     const site = await createScheduledSite(server, DAILY_DISARM);
 
-    assert.deepEqual(await runAt(site, '2027-01-12T07:15:01Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-12T07:15:01Z'), []);
 });
 
 test('a missed arm does not run after a member has disarmed', async () => {
     const site = await createScheduledSite(server, MONDAY_ARM);
     await disarmManually(site, '2027-01-11T18:10Z');
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:20Z'), []);
 });
 
 test('an unanswered disarm past its deadline does not cancel a missed arm', async () => {
@@ -70,7 +70,7 @@ test('a command to one recorder does not cancel the missed arm of another', asyn
     await site.admin.post(`${otherRecorder.path}/commands`, { action: 'arm' });
     await server.deviceNetwork.confirmLastCommand(otherRecorder);
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:20Z'), ['arm']);
 });
 
 test('a missed disarm does not run after arming at the recorder', async () => {
@@ -78,7 +78,7 @@ test('a missed disarm does not run after arming at the recorder', async () => {
     server.setTime('2027-01-12T07:05Z');
     await server.deviceNetwork.report(site.recorder, 'armed');
 
-    assert.deepEqual(await runAt(site, '2027-01-12T07:10Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-12T07:10Z'), []);
 });
 
 test('a missed arm runs after the recorder has restarted disarmed', async () => {
@@ -87,28 +87,28 @@ test('a missed arm runs after the recorder has restarted disarmed', async () => 
     server.setTime('2027-01-11T18:10Z');
     await server.deviceNetwork.report(site.recorder, 'disarmed', { isSnapshot: true });
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:20Z'), ['arm']);
 });
 
 test('a restart does not repeat an arm that a member has since reversed', async () => {
     const site = await createScheduledSite(server, MONDAY_ARM);
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
     await disarmManually(site, '2027-01-11T19:00Z');
 
     await server.restartConsumer();
 
-    assert.deepEqual(await runAt(site, '2027-01-11T19:10Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T19:10Z'), []);
 });
 
 test('a restart after a skipped disarm sends no command and shows no problem', async () => {
     const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
     await amendNextEvent(site, { skipped: true });
     server.setTime('2027-01-12T07:05Z');
     await server.restartConsumer();
     await server.deviceNetwork.report(site.recorder, 'armed', { isSnapshot: true });
 
-    const actions = await runAt(site, '2027-01-12T07:05Z');
+    const actions = await runTasksAt(site, '2027-01-12T07:05Z');
 
     const { scheduledCctvState, problems } = await readSite(site);
     assert.deepEqual([actions, scheduledCctvState, problems], [[], 'armed', []]);
@@ -119,7 +119,7 @@ test('an unconfirmed arm is not retried after downtime that outlasted the armed 
     server.setTime('2027-01-11T18:00Z');
     await server.runDueTasks();
 
-    assert.deepEqual(await runAt(site, '2027-01-12T09:00Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-12T09:00Z'), []);
 });
 
 test('an unconfirmed arm is retried after downtime within the armed hours', async () => {
@@ -127,7 +127,7 @@ test('an unconfirmed arm is retried after downtime within the armed hours', asyn
     server.setTime('2027-01-11T18:00Z');
     await server.runDueTasks();
 
-    assert.deepEqual(await runAt(site, '2027-01-11T23:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T23:00Z'), ['arm']);
 });
 
 test("a missed arm runs after a member's disarm that failed", async () => {
@@ -135,13 +135,13 @@ test("a missed arm runs after a member's disarm that failed", async () => {
     server.setTime('2027-01-11T18:10Z');
     await site.admin.post(`${site.path}/cctv-commands`, { action: 'disarm' });
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:20Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:20Z'), ['arm']);
 });
 
 test('a re-arm does not run after downtime that outlasted the armed hours', async () => {
     const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
     await site.admin.patch(site.path, { rearmDelayMinutes: 30 });
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
     await disarmManually(site, '2027-01-11T19:00Z');
     server.setTime('2027-01-12T09:00Z');
 

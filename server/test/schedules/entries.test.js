@@ -27,11 +27,11 @@ test('one request adds an entry on each chosen day', async () => {
 
 test('every member is told of the new next event', async () => {
     const site = await createScheduledSite(server);
-    const phone = await connectSocket(server, await addMember(server, site, { level: 'user' }));
+    const client = await connectSocket(server, await addMember(server, site, { level: 'user' }));
 
     await site.admin.post(site.entriesPath, MONDAY_ARM);
 
-    const { nextEvent } = await phone.waitForPayload('site:cctv', (state) => state.nextEvent);
+    const { nextEvent } = await client.waitForPayload('site:cctv', (state) => state.nextEvent);
     assert.deepEqual([nextEvent.at, nextEvent.action], ['2027-01-11T18:00:00.000Z', 'arm']);
 });
 

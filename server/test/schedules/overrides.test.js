@@ -15,7 +15,7 @@ import {
 } from './scheduleFixtures.js';
 
 const server = useTestServer();
-const runAt = (site, instant) => runScheduleAt(server, site, instant);
+const runTasksAt = (site, instant) => runScheduleAt(server, site, instant);
 
 async function createAmendedSite(changes) {
     const site = await createScheduledSite(server, MONDAY_ARM);
@@ -26,22 +26,22 @@ async function createAmendedSite(changes) {
 test('an occurrence that is moved earlier runs once, at the new time', async () => {
     const site = await createAmendedSite({ newAt: '2027-01-11T17:00:00Z' });
 
-    assert.deepEqual(await runAt(site, '2027-01-11T17:00Z'), ['arm']);
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T17:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00Z'), []);
 });
 
 test('an occurrence that is moved later runs once, at the new time', async () => {
     const site = await createAmendedSite({ newAt: '2027-01-11T19:00:00Z' });
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00Z'), []);
-    assert.deepEqual(await runAt(site, '2027-01-11T19:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T19:00Z'), ['arm']);
 });
 
 test('a new action applies to that occurrence only', async () => {
     const site = await createAmendedSite({ newAction: 'disarm' });
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00Z'), ['disarm']);
-    assert.deepEqual(await runAt(site, '2027-01-18T18:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00Z'), ['disarm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-18T18:00Z'), ['arm']);
 });
 
 test('skipping the only entry makes the next event a week later', async () => {
@@ -54,7 +54,7 @@ test('a skip is listed until its time, and then deleted', async () => {
     const site = await createAmendedSite({ skipped: true });
     assert.equal((await readSite(site)).skippedOverrides.length, 1);
 
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
 
     assert.deepEqual((await readSite(site)).skippedOverrides, []);
     assert.deepEqual(await readOverrides(site), []);
@@ -62,12 +62,12 @@ test('a skip is listed until its time, and then deleted', async () => {
 
 test('a postponed occurrence can be postponed again after its usual time', async () => {
     const site = await createAmendedSite({ newAt: '2027-01-11T19:00:00Z' });
-    await runAt(site, '2027-01-11T18:45Z');
+    await runTasksAt(site, '2027-01-11T18:45Z');
 
     await amendNextEvent(site, { newAt: '2027-01-11T20:00:00Z' });
 
-    assert.deepEqual(await runAt(site, '2027-01-11T19:00Z'), []);
-    assert.deepEqual(await runAt(site, '2027-01-11T20:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T19:00Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T20:00Z'), ['arm']);
 });
 
 for (const newAt of ['2027-01-11T12:00:00Z', '2027-01-12T07:00:00Z']) {
@@ -87,7 +87,7 @@ test('a skip that arrives as the occurrence falls due is refused, and the occurr
     const { status } = await amendNextEvent(site, { skipped: true });
 
     assert.equal(status, 409);
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00Z'), ['arm']);
 });
 
 test('a skip past the limit is refused', async () => {
@@ -106,12 +106,12 @@ test('an undone skip runs at its usual time', async () => {
 
     await site.admin.delete(site.overridePath);
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00Z'), ['arm']);
 });
 
 test('an amendment cannot be undone after it has run', async () => {
     const site = await createAmendedSite({ newAt: '2027-01-11T17:00:00Z' });
-    await runAt(site, '2027-01-11T17:00Z');
+    await runTasksAt(site, '2027-01-11T17:00Z');
 
     const { body } = await site.admin.delete(site.overridePath);
 
@@ -125,7 +125,7 @@ test('an amendment cannot be undone after the usual time, which would lose the a
     const { status } = await site.admin.delete(site.overridePath);
 
     assert.equal(status, 409);
-    assert.deepEqual(await runAt(site, '2027-01-11T19:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T19:00Z'), ['arm']);
 });
 
 test('changing an entry deletes its override', async () => {

@@ -13,20 +13,20 @@ import {
 } from './scheduleFixtures.js';
 
 const server = useTestServer();
-const runAt = (site, instant) => runScheduleAt(server, site, instant);
+const runTasksAt = (site, instant) => runScheduleAt(server, site, instant);
 
 test('an occurrence runs at its time, once', async () => {
     const site = await createScheduledSite(server, MONDAY_ARM);
 
-    assert.deepEqual(await runAt(site, '2027-01-11T17:59:59.999Z'), []);
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00Z'), ['arm']);
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00:01Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T17:59:59.999Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00:01Z'), []);
 });
 
 test('the feed credits the schedule', async () => {
     const site = await createScheduledSite(server, MONDAY_ARM);
 
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
 
     const [{ source, details }] = await readEvents(site, 'stateChanged');
     assert.deepEqual([source, details.state], ['schedule', 'armed']);
@@ -35,7 +35,7 @@ test('the feed credits the schedule', async () => {
 test('an occurrence sets the scheduled state and the next event', async () => {
     const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
 
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
 
     const { scheduledCctvState, nextEvent } = await readSite(site);
     assert.deepEqual([scheduledCctvState, nextEvent.at], ['armed', '2027-01-12T07:00:00.000Z']);
@@ -45,7 +45,7 @@ test('an occurrence commands every recorder', async () => {
     const site = await createScheduledSite(server, MONDAY_ARM);
     const secondRecorder = await pairDevice(server, site, { type: 'cctv', state: 'disarmed' });
 
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
 
     assert.deepEqual(await server.deviceNetwork.getActions(secondRecorder), ['arm']);
 });
@@ -63,16 +63,16 @@ test('daily entries keep their local times when the clocks go forward', async ()
     server.setTime('2027-03-27T12:00Z');
     const site = await createScheduledSite(server, DAILY_ARM, DAILY_DISARM);
 
-    assert.deepEqual(await runAt(site, '2027-03-27T18:00Z'), ['arm']);
-    assert.deepEqual(await runAt(site, '2027-03-28T05:59Z'), []);
-    assert.deepEqual(await runAt(site, '2027-03-28T06:00Z'), ['disarm']);
+    assert.deepEqual(await runTasksAt(site, '2027-03-27T18:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-03-28T05:59Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-03-28T06:00Z'), ['disarm']);
 });
 
 test('a missing time runs once, at the next valid minute', async () => {
     server.setTime('2027-03-27T12:00Z');
     const site = await createScheduledSite(server, { weekdays: [7], time: '01:30', action: 'arm' });
 
-    assert.deepEqual(await runAt(site, '2027-03-28T01:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-03-28T01:00Z'), ['arm']);
     assert.equal((await readNextEvent(site)).at, '2027-04-04T00:30:00.000Z');
 });
 
@@ -84,8 +84,8 @@ test('a missing time stays ahead of a later entry', async () => {
         { weekdays: [7], time: '02:15', action: 'arm' },
     );
 
-    assert.deepEqual(await runAt(site, '2027-03-28T01:00Z'), ['disarm']);
-    assert.deepEqual(await runAt(site, '2027-03-28T01:15Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-03-28T01:00Z'), ['disarm']);
+    assert.deepEqual(await runTasksAt(site, '2027-03-28T01:15Z'), ['arm']);
     assert.equal((await readSite(site)).cctvState, 'armed');
 });
 
@@ -93,10 +93,10 @@ test('a repeated time runs once, even with a restart between its two occurrences
     server.setTime('2027-10-30T12:00Z');
     const site = await createScheduledSite(server, { weekdays: [7], time: '01:30', action: 'arm' });
 
-    assert.deepEqual(await runAt(site, '2027-10-31T00:30Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-10-31T00:30Z'), ['arm']);
     await server.restartConsumer();
-    assert.deepEqual(await runAt(site, '2027-10-31T01:10Z'), []);
-    assert.deepEqual(await runAt(site, '2027-10-31T01:30Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-10-31T01:10Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-10-31T01:30Z'), []);
 });
 
 test('an edit in the instant that an occurrence is due does not lose it', async () => {
@@ -116,7 +116,7 @@ test('a refused edit in that instant leaves the occurrence to the runner', async
     const { status } = await site.admin.post(site.entriesPath, MONDAY_ARM);
 
     assert.equal(status, 409);
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00Z'), ['arm']);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00Z'), ['arm']);
 });
 
 test('a change of time zone in that instant does not lose the occurrence', async () => {
@@ -130,10 +130,10 @@ test('a change of time zone in that instant does not lose the occurrence', async
 
 test('an edit on an instance whose clock is behind does not repeat an occurrence', async () => {
     const site = await createScheduledSite(server, MONDAY_ARM);
-    await runAt(site, '2027-01-11T18:00Z');
+    await runTasksAt(site, '2027-01-11T18:00Z');
 
     server.setTime('2027-01-11T17:59:59Z');
     await site.admin.post(site.entriesPath, DAILY_DISARM);
 
-    assert.deepEqual(await runAt(site, '2027-01-11T18:00:01Z'), []);
+    assert.deepEqual(await runTasksAt(site, '2027-01-11T18:00:01Z'), []);
 });

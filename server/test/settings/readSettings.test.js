@@ -33,7 +33,7 @@ const INVALID_VALUES = [
     ['PORT', '70000'],
 ];
 
-const readWith = (variables) => readSettings({ ...ENVIRONMENT, ...variables });
+const readSettingsWith = (variables) => readSettings({ ...ENVIRONMENT, ...variables });
 
 for (const name of Object.keys(ENVIRONMENT)) {
     test(`a missing ${name} is named`, () => {
@@ -43,23 +43,23 @@ for (const name of Object.keys(ENVIRONMENT)) {
 
 for (const [name, value] of INVALID_VALUES) {
     test(`${name}="${value}" is named as invalid`, () => {
-        assert.throws(() => readWith({ [name]: value }), new RegExp(name));
+        assert.throws(() => readSettingsWith({ [name]: value }), new RegExp(name));
     });
 }
 
 test('one error names every invalid setting', () => {
-    assert.throws(() => readWith({ MQTT_URL: '', SECRET_KEY: '' }), /MQTT_URL.*SECRET_KEY/);
+    assert.throws(() => readSettingsWith({ MQTT_URL: '', SECRET_KEY: '' }), /MQTT_URL.*SECRET_KEY/);
 });
 
 test('an error does not quote the value', () => {
     assert.throws(
-        () => readWith({ SECRET_KEY: 'top-secret' }),
+        () => readSettingsWith({ SECRET_KEY: 'top-secret' }),
         (error) => !error.message.includes('top-secret'),
     );
 });
 
 test('the server listens on loopback by default', () => {
-    const { host, port } = readWith({});
+    const { host, port } = readSettingsWith({});
 
     assert.deepEqual([host, port], ['127.0.0.1', 3000]);
 });
@@ -67,23 +67,27 @@ test('the server listens on loopback by default', () => {
 test('an http issuer is accepted on loopback', () => {
     const issuer = 'http://127.0.0.1:4000';
 
-    assert.equal(readWith({ OIDC_ISSUER: issuer }).oidcIssuer, issuer);
+    assert.equal(readSettingsWith({ OIDC_ISSUER: issuer }).oidcIssuer, issuer);
 });
 
 test('the public URL loses a trailing slash', () => {
-    const { publicUrl } = readWith({ PUBLIC_URL: 'https://example.com/palisade/' });
+    const { publicUrl } = readSettingsWith({ PUBLIC_URL: 'https://example.com/palisade/' });
 
     assert.equal(publicUrl, 'https://example.com/palisade');
 });
 
 test('admin addresses are trimmed and lower-cased', () => {
-    const { adminEmails } = readWith({ ADMIN_EMAILS: ' Tom@Example.COM , owner@example.com,' });
+    const { adminEmails } = readSettingsWith({
+        ADMIN_EMAILS: ' Tom@Example.COM , owner@example.com,',
+    });
 
     assert.deepEqual(adminEmails, ['tom@example.com', 'owner@example.com']);
 });
 
 test('camera networks can be IPv4 and IPv6', () => {
-    const { rtspAllowedNetworks } = readWith({ RTSP_ALLOWED_NETWORKS: '10.0.0.0/8, fd00::/8' });
+    const { rtspAllowedNetworks } = readSettingsWith({
+        RTSP_ALLOWED_NETWORKS: '10.0.0.0/8, fd00::/8',
+    });
 
     assert.deepEqual(rtspAllowedNetworks, ['10.0.0.0/8', 'fd00::/8']);
 });

@@ -9,7 +9,7 @@ import {
     readAlertTypes,
     readProblemMessages,
     runCctvCommand,
-    runOccurrence,
+    runScheduledAction,
 } from './supervisionFixtures.js';
 
 const server = useTestServer();
@@ -43,7 +43,7 @@ test('a confirmed scheduled disarm clears an unexpected one', async () => {
     const { site, recorder } = await createSiteInArmedHours(server);
     await server.deviceNetwork.report(recorder, 'disarmed');
 
-    await runOccurrence(server, site, 'disarm');
+    await runScheduledAction(server, site, 'disarm');
     await server.deviceNetwork.confirmLastCommand(recorder);
 
     assert.deepEqual(await readProblemMessages(site), []);
@@ -51,7 +51,7 @@ test('a confirmed scheduled disarm clears an unexpected one', async () => {
 
 test('a site armed early by hand is not a problem', async () => {
     const fixture = await createSiteWithRecorder(server, 'armed');
-    await runOccurrence(server, fixture.site, 'disarm');
+    await runScheduledAction(server, fixture.site, 'disarm');
     await server.deviceNetwork.confirmLastCommand(fixture.recorder);
     await server.advanceTime(HOUR_MS);
 

@@ -11,14 +11,14 @@ import {
     readAlertTypes,
     readProblemMessages,
     runCctvCommand,
-    runOccurrence,
+    runScheduledAction,
 } from './supervisionFixtures.js';
 
 const server = useTestServer();
 
 async function startScheduledArm() {
     const { site, recorder } = await createSiteWithRecorder(server, 'disarmed');
-    await runOccurrence(server, site, 'arm');
+    await runScheduledAction(server, site, 'arm');
     return { site, recorder };
 }
 
@@ -89,7 +89,7 @@ test('an arm during a short broker outage is sent once the broker returns', asyn
         'isConnected',
         () => false,
     );
-    await runOccurrence(server, site, 'arm');
+    await runScheduledAction(server, site, 'arm');
 
     isConnected.mock.restore();
     await advanceTimeouts(1);
@@ -123,7 +123,7 @@ test('a newer command ends the retries', async () => {
 async function failScheduledDisarm() {
     const fixture = await createSiteWithRecorder(server, 'armed');
     await server.advanceTime(HOUR_MS);
-    await runOccurrence(server, fixture.site, 'disarm');
+    await runScheduledAction(server, fixture.site, 'disarm');
     await advanceTimeouts(3);
     return fixture;
 }
@@ -169,7 +169,7 @@ test('the next scheduled disarm clears a failed arm', async () => {
     const { site } = await startScheduledArm();
     await advanceTimeouts(3);
 
-    await runOccurrence(server, site, 'disarm');
+    await runScheduledAction(server, site, 'disarm');
 
     assert.deepEqual(await readProblemMessages(site), []);
 });

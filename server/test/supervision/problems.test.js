@@ -110,15 +110,18 @@ test('closing the entrance clears the problem', async () => {
 test('site:cctv fits a notification with 200 faulty devices with long names', async () => {
     const site = await createSite(server, { name: LONG_NAME });
     await changeSite(server.context, site.id, pairFaultyDevices);
-    const phone = await connectSocket(server, site.admin);
+    const client = await connectSocket(server, site.admin);
 
     await server.advanceTime(15 * MINUTE_MS);
 
-    const state = await phone.waitForPayload('site:cctv', ({ problems }) => problems.length === 12);
+    const state = await client.waitForPayload(
+        'site:cctv',
+        ({ problems }) => problems.length === 12,
+    );
     assert.ok(Buffer.byteLength(JSON.stringify(state)) < 6000);
 });
 
-test('supervision runs no query when it has no command or alert to send', async (testContext) => {
+test('supervision runs no query when it has no alert to raise', async (testContext) => {
     const fixture = await createSiteInArmedHours(server);
     await runCctvCommand(server, fixture, 'disarm');
 

@@ -1,7 +1,5 @@
-import { sendCommand } from '../../src/commands/sendCommand.js';
 import { saveHeartbeats } from '../../src/devices/heartbeatBatch.js';
-import { isRecorder, STATE_BY_ACTION } from '../../src/devices/deviceTypes.js';
-import { SCHEDULE_CAUSE } from '../../src/events/causes.js';
+import { runOccurrence } from '../../src/schedules/runOccurrence.js';
 import { changeSite } from '../../src/sites/changeSite.js';
 import { createSite, pairDevice, readAlerts, readSite } from '../support/fixtures.js';
 
@@ -15,21 +13,17 @@ export function pairGate(server, site, input) {
     return pairDevice(server, site, { type: 'padlock', name: 'Gate', state: 'closed', ...input });
 }
 
-/** Does what the schedule runner does when an occurrence is due. */
-export function runOccurrence(server, site, action) {
-    return changeSite(server.context, site.id, async (transaction) => {
-        transaction.site.scheduledCctvState = STATE_BY_ACTION[action];
-        transaction.site.scheduledCctvStateAt = transaction.now;
-        for (const recorder of transaction.devices.filter(isRecorder)) {
-            sendCommand(transaction, recorder, { action, cause: SCHEDULE_CAUSE });
-        }
-    });
+/** Runs an occurrence of `action` that is due at the current time. */
+export function runScheduledAction(server, site, action) {
+    return changeSite(server.context, site.id, (transaction) =>
+        runOccurrence(transaction, { at: transaction.now, action }),
+    );
 }
 
 /** Returns a site that its schedule armed at the current time. */
 export async function createSiteInArmedHours(server) {
     const { site, recorder } = await createSiteWithRecorder(server, 'disarmed');
-    await runOccurrence(server, site, 'arm');
+    await runScheduledAction(server, site, 'arm');
     await server.deviceNetwork.confirmLastCommand(recorder);
     return { site, recorder };
 }

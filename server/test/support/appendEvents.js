@@ -13,8 +13,8 @@ export function appendEvents(server, site, eventCount = 1) {
     });
 }
 
-/** Messages arrive in commit order, so `phone` then has all earlier messages too. */
-export async function appendAndReceiveEvent(server, phone, site) {
+/** Messages arrive in commit order, so `client` then has all earlier messages too. */
+export async function appendAndReceiveEvent(server, client, site) {
     const [event] = await appendEvents(server, site);
-    await phone.waitForPayload('event:new', ({ id }) => id === event.id);
+    await client.waitForPayload('event:new', ({ id }) => id === event.id);
 }

@@ -6,7 +6,7 @@ import { waitUntil } from './waitUntil.js';
 
 const MARKER_SERIAL = 'MARKER';
 
-/** Plays the part of every device, over a real MQTT connection. */
+/** Simulates every device, over a real MQTT connection. */
 export async function connectDeviceNetwork(server) {
     const client = await mqtt.connectAsync(server.broker.url);
     client.stream.setNoDelay(true);

@@ -100,7 +100,7 @@ export async function readEvents(site, kind) {
 /** Returns the site's stored alerts, oldest first, optionally of one `type`. */
 export async function readAlerts(server, site, type) {
     const { rows } = await server.context.pool.query(
-        'SELECT type, message FROM alerts WHERE site_id = $1 ORDER BY created_at',
+        'SELECT type, message FROM alerts WHERE site_id = $1 ORDER BY sequence_number',
         [site.id],
     );
     return rows.filter((alert) => !type || alert.type === type);

@@ -29,7 +29,7 @@ const BASE_SETTINGS = {
 
 /**
  * Gives the calling test file a server on its own database and broker, emptied before each test.
- * Time stands still until a test moves it, and due tasks run only when a test asks.
+ * The clock is fixed until a test sets it, and due tasks run only when a test calls them.
  *
  * @param extraDependencies Additions to the server's context.
  */
