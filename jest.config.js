@@ -17,7 +17,10 @@ const UNTRANSPILED_PACKAGES = [
 const createProject = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/**/*.test.{js,jsx}'],
+    testMatch: [
+        '<rootDir>/tests/**/*.test.{js,jsx}',
+        `<rootDir>/tests/**/*.test.${platform}.{js,jsx}`,
+    ],
     modulePathIgnorePatterns: ['<rootDir>/server/node_modules', '<rootDir>/server/benchmark'],
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     setupFiles: [

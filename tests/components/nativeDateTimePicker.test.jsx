@@ -73,5 +73,6 @@ test('dismissing closes the picker without a change', async () => {
 
     await PLATFORM_PICKER.dismiss();
 
-    expect([onClose.mock.calls.length, onChange.mock.calls.length]).toEqual([1, 0]);
+    expect(onClose).toHaveBeenCalledTimes(1);
+    expect(onChange).not.toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAccessCode } from '../support/accessCodeRecords';
-import { ApiRefusal } from '../support/fakeApi';
+import { createRefusalHandler } from '../support/fakeApi';
 import { press } from '../support/interactions';
 import { buildDevice, buildEvent, buildSite } from '../support/records';
 import { renderApp } from '../support/renderApp';
@@ -56,9 +56,10 @@ test('a code is revoked after a confirmation', async () => {
 test("a refused revocation shows the server's message", async () => {
     const { backend } = await openAccessCodes();
     const message = 'You are not allowed to manage access codes.';
-    backend.handlers.revokeAccessCode = () => {
-        throw new ApiRefusal(403, { errorCode: 'forbidden', message });
-    };
+    backend.handlers.revokeAccessCode = createRefusalHandler(403, {
+        errorCode: 'forbidden',
+        message,
+    });
 
     await press(REVOKE_LABEL);
     await press('Revoke');

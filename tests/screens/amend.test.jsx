@@ -1,24 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment-timezone';
-import { describeAmendment } from '../../utils/describeAmendment';
 import { pickDate, press } from '../support/interactions';
-import { buildRecorder, buildSite } from '../support/records';
+import { buildNextEvent, buildRecorder, buildSite } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 function getInstant(dayOffset, time) {
     return moment.tz(time, 'HH:mm', 'Europe/London').add(dayOffset, 'days').toISOString();
 }
 
-function buildNextEvent(at, action) {
-    return { at, action, originalAt: at, originalAction: action, overrideId: null };
-}
-
 const ARM_EVENT = buildNextEvent(getInstant(2, '18:00'), 'arm');
 const DISARM_EVENT = buildNextEvent(getInstant(3, '07:00'), 'disarm');
 const SKIPPED_ARM = { id: randomUUID(), originalAt: ARM_EVENT.at, originalAction: 'arm' };
 
-async function openControl(siteFields) {
+async function openScheduledSite(siteFields) {
     const site = buildSite({ nextEvent: ARM_EVENT, ...siteFields });
     const { backend } = await renderApp({
         path: `/sites/${site.id}`,
@@ -51,7 +46,7 @@ const waitForSheetToClose = () =>
     waitFor(() => expect(screen.queryByText('Amend next event')).not.toBeOnTheScreen());
 
 test('check 6: a skip shows the following occurrence, and changes no weekly entry', async () => {
-    const { backend } = await openControl();
+    const { backend } = await openScheduledSite();
 
     await press('Amend');
     await press('Skip this event');
@@ -67,7 +62,7 @@ test('check 6: a skip shows the following occurrence, and changes no weekly entr
 });
 
 test('a skip can be undone from Control', async () => {
-    await openControl({ nextEvent: DISARM_EVENT, skippedOverrides: [SKIPPED_ARM] });
+    await openScheduledSite({ nextEvent: DISARM_EVENT, skippedOverrides: [SKIPPED_ARM] });
 
     await press(/^Undo skip/);
 
@@ -75,7 +70,7 @@ test('a skip can be undone from Control', async () => {
 });
 
 test('a shift is explained, saved and shown as the next event', async () => {
-    await openControl();
+    await openScheduledSite();
 
     await press('Amend schedule');
     await press('30 minutes later', 'checkbox');
@@ -88,7 +83,7 @@ test('a shift is explained, saved and shown as the next event', async () => {
 
 test('restoring the usual time undoes the amendment', async () => {
     const nextEvent = { ...ARM_EVENT, at: getInstant(2, '18:30'), overrideId: randomUUID() };
-    const { backend } = await openControl({ nextEvent });
+    const { backend } = await openScheduledSite({ nextEvent });
 
     await press('Amend');
     await press('30 minutes earlier', 'checkbox');
@@ -101,7 +96,7 @@ test('restoring the usual time undoes the amendment', async () => {
 });
 
 test('a time in the past shows an inline error and cannot be saved', async () => {
-    await openControl();
+    await openScheduledSite();
 
     await press('Amend');
     await press('Pick');
@@ -112,7 +107,7 @@ test('a time in the past shows an inline error and cannot be saved', async () =>
 });
 
 test('a skip confirmation closes when the next event changes', async () => {
-    const { backend, site } = await openControl();
+    const { backend, site } = await openScheduledSite();
     await press('Amend');
     await press('Skip this event');
     await screen.findByText('Skip arming?');
@@ -125,7 +120,7 @@ test('a skip confirmation closes when the next event changes', async () => {
 });
 
 test('without a next event, Amend schedule opens the Schedule screen', async () => {
-    await openControl({ nextEvent: null });
+    await openScheduledSite({ nextEvent: null });
 
     await press('Amend schedule');
 
@@ -133,22 +128,12 @@ test('without a next event, Amend schedule opens the Schedule screen', async () 
 });
 
 test('a keyholder sees a skip, but can neither amend nor undo', async () => {
-    await openControl({ level: 'user', nextEvent: DISARM_EVENT, skippedOverrides: [SKIPPED_ARM] });
+    await openScheduledSite({
+        level: 'user',
+        nextEvent: DISARM_EVENT,
+        skippedOverrides: [SKIPPED_ARM],
+    });
 
     expect(await screen.findByText(/^Skipped: Arm/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^(Amend|Undo)/ })).not.toBeOnTheScreen();
 });
-
-test.each([
-    ['armed', '08:30', 'disarm', 'Yard A stays armed 1 hour 30 minutes longer.'],
-    ['disarmed', '07:30', 'disarm', 'Yard A will disarm 30 minutes later than usual.'],
-    ['armed', '05:00', 'disarm', 'Yard A will disarm 2 hours earlier than usual.'],
-    ['armed', '07:00', 'arm', 'Yard A will arm at 07:00 instead of disarming.'],
-])(
-    'on a site that is %s, a 07:00 disarm amended to %s %s is explained',
-    (cctvState, time, action, expected) => {
-        const site = buildSite({ cctvState, nextEvent: DISARM_EVENT });
-
-        expect(describeAmendment(site, { at: getInstant(3, time), action })).toBe(expected);
-    },
-);

@@ -1,19 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { ApiRefusal } from '../support/fakeApi';
+import { createRefusalHandler } from '../support/fakeApi';
 import { press } from '../support/interactions';
-import { buildRecorder, buildSite } from '../support/records';
-import { renderApp } from '../support/renderApp';
-
-async function openControl(siteFields) {
-    const site = buildSite(siteFields);
-    const app = await renderApp({
-        path: `/sites/${site.id}`,
-        sites: [site],
-        devices: [buildRecorder(site)],
-    });
-    return { ...app, site };
-}
+import { openControl } from '../support/openControl';
 
 async function armSilentRecorder() {
     const app = await openControl();
@@ -91,9 +80,10 @@ test("a device error shows the device's message", async () => {
 
 test("a refusal shows the server's message", async () => {
     const { backend } = await openControl();
-    backend.handlers.sendCctvCommand = () => {
-        throw new ApiRefusal(403, { errorCode: 'forbidden', message: 'You are not allowed.' });
-    };
+    backend.handlers.sendCctvCommand = createRefusalHandler(403, {
+        errorCode: 'forbidden',
+        message: 'You are not allowed.',
+    });
 
     await press('Arm');
 
@@ -118,4 +108,35 @@ test('an unknown state offers both Arm and Disarm', async () => {
     await openControl({ cctvState: 'unknown' });
 
     expect(await screen.findAllByRole('button', { name: /^(Arm|Disarm)$/ })).toHaveLength(2);
+});
+
+test('the card shows the last state of an offline recorder, with its age', async () => {
+    const { backend, site } = await openControl({ cctvState: 'armed' });
+    await screen.findByRole('heading', { name: 'Armed' });
+
+    backend.updateDevice(backend.devices[0], { isOffline: true });
+    backend.updateSite(site, { cctvState: 'unknown' });
+
+    expect(await screen.findByText('Armed when last seen, just now')).toBeOnTheScreen();
+});
+
+test('the card names the open entrances', async () => {
+    const deviceFields = [
+        { state: 'open' },
+        { state: 'open', type: 'contactSensor', name: 'Side gate' },
+        { state: 'open', type: 'keybox', name: 'Key box' },
+    ];
+
+    await openControl({}, { deviceFields });
+
+    expect(await screen.findByText('Main gate and Side gate are open')).toBeOnTheScreen();
+});
+
+test('Arm stays one tap while an entrance is open', async () => {
+    await openControl({}, { deviceFields: [{ state: 'open' }] });
+    await screen.findByText('Main gate is open');
+
+    await press('Arm');
+
+    expect(await findCctvState('Armed')).toBeOnTheScreen();
 });

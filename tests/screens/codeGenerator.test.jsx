@@ -142,7 +142,7 @@ test('the code is in neither the store nor storage', async () => {
     await submitGenerator(app);
 
     expect(JSON.stringify(app.store.getState())).not.toContain(CODE);
-    await app.quit();
+    await app.quitApp();
     const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(storedEntries)).not.toContain(CODE);
 });

@@ -1,32 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+    buildOpeningEvent,
+    createFeedScenario,
+    getEventTitles,
+    openEvents,
+} from '../support/eventFeed';
 import { ApiRefusal } from '../support/fakeApi';
 import { press } from '../support/interactions';
-import { buildDevice, buildEvent, buildSite } from '../support/records';
+import { buildEvent } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const DAY_MS = 86_400_000;
-
-function createScenario() {
-    const sites = [buildSite(), buildSite({ name: 'Depot' })];
-    const devices = [
-        buildDevice(sites[0]),
-        buildDevice(sites[0], { name: 'Rear gate' }),
-        buildDevice(sites[1], { name: 'Lorry gate' }),
-    ];
-    return { path: '/events', sites, devices };
-}
-
-async function openEvents(createEvents = (devices) => devices.map((device) => buildEvent(device))) {
-    const scenario = createScenario();
-    const app = await renderApp({ ...scenario, events: createEvents(scenario.devices) });
-    await screen.findAllByRole('listitem');
-    return { ...app, mainGate: scenario.devices[0] };
-}
-
-const getTitles = () =>
-    screen.getAllByText(/gate (opened|closed)$/).map((title) => title.props.children);
-const buildOpening = (device, fields) =>
-    buildEvent(device, { details: { state: 'open' }, ...fields });
 
 function scrollDown() {
     fireEvent.scroll(screen.getByLabelText('Event list'), {
@@ -39,7 +23,7 @@ function scrollDown() {
 }
 
 test('an empty feed says that nothing has happened yet', async () => {
-    await renderApp(createScenario());
+    await renderApp(createFeedScenario());
 
     expect(await screen.findByText('Nothing has happened yet')).toBeOnTheScreen();
 });
@@ -47,14 +31,14 @@ test('an empty feed says that nothing has happened yet', async () => {
 test('a live event appears first', async () => {
     const { backend, mainGate } = await openEvents();
 
-    backend.realtime.emitEvent(buildOpening(mainGate));
+    backend.realtime.emitEvent(buildOpeningEvent(mainGate));
 
-    await waitFor(() => expect(getTitles()[0]).toBe('Main gate opened'));
+    await waitFor(() => expect(getEventTitles()[0]).toBe('Main gate opened'));
 });
 
 test('a row shows the event, who caused it, the site and the time', async () => {
     await openEvents(([gate]) => [
-        buildOpening(gate, {
+        buildOpeningEvent(gate, {
             source: 'manual',
             actorName: 'Test Keyholder',
             at: '2026-07-01T17:05:00.000Z',
@@ -84,7 +68,7 @@ test('the feed filters by site', async () => {
     await press('Site: All sites');
     await press('Depot', 'radio');
 
-    await waitFor(() => expect(getTitles()).toEqual(['Lorry gate closed']));
+    await waitFor(() => expect(getEventTitles()).toEqual(['Lorry gate closed']));
 });
 
 test('the feed filters by device', async () => {
@@ -95,7 +79,7 @@ test('the feed filters by device', async () => {
     await press('Device: All devices');
     await press('Rear gate', 'radio');
 
-    await waitFor(() => expect(getTitles()).toEqual(['Rear gate closed']));
+    await waitFor(() => expect(getEventTitles()).toEqual(['Rear gate closed']));
 });
 
 test('reaching the end asks for the page after the last event', async () => {
@@ -116,7 +100,7 @@ test('a new event waits behind a button while the user reads further down', asyn
     const { backend, mainGate } = await openEvents();
     scrollDown();
 
-    backend.realtime.emitEvent(buildOpening(mainGate));
+    backend.realtime.emitEvent(buildOpeningEvent(mainGate));
 
     await screen.findByRole('button', { name: '1 new event' });
     expect(screen.queryByText('Main gate opened')).toBeNull();
@@ -125,7 +109,7 @@ test('a new event waits behind a button while the user reads further down', asyn
 test('the button shows the waiting events', async () => {
     const { backend, mainGate } = await openEvents();
     scrollDown();
-    backend.realtime.emitEvent(buildOpening(mainGate));
+    backend.realtime.emitEvent(buildOpeningEvent(mainGate));
 
     await press('1 new event');
 
@@ -136,45 +120,9 @@ test('a feed that failed to load can be retried', async () => {
     const listEvents = jest
         .fn(() => ({ items: [], nextCursor: null }))
         .mockRejectedValueOnce(new ApiRefusal(500, { errorCode: 'internal', message: 'Failed.' }));
-    await renderApp({ ...createScenario(), handlers: { listEvents } });
+    await renderApp({ ...createFeedScenario(), handlers: { listEvents } });
 
     await press('Try again');
 
     expect(await screen.findByText('Nothing has happened yet')).toBeOnTheScreen();
-});
-
-test('events missed while disconnected appear once each, in order', async () => {
-    const { backend, mainGate, waitForConnectionStatus } = await openEvents(([gate]) => [
-        buildEvent(gate),
-    ]);
-    backend.realtime.setReachable(false);
-    await waitForConnectionStatus('offline');
-
-    backend.realtime.emitEvent(buildOpening(mainGate));
-    backend.realtime.emitEvent(buildEvent(mainGate));
-    backend.realtime.setReachable(true);
-    await waitForConnectionStatus('online');
-
-    expect(getTitles()).toEqual(['Main gate closed', 'Main gate opened', 'Main gate closed']);
-    expect(backend.getRequests('listEvents')).toHaveLength(1);
-});
-
-test('the feed reloads when the server cannot replay what was missed', async () => {
-    const { backend, mainGate } = await openEvents();
-    backend.realtime.events.push(buildOpening(mainGate));
-
-    backend.realtime.emit('replay:end', { shouldReloadFeed: true, serverTime: new Date() });
-
-    expect(await screen.findByText('Main gate opened')).toBeOnTheScreen();
-});
-
-test('the events of a site that was lost while disconnected are dropped', async () => {
-    const { backend, waitForConnectionStatus } = await openEvents();
-    backend.realtime.setReachable(false);
-    await waitForConnectionStatus('offline');
-
-    backend.sites.shift();
-    backend.realtime.setReachable(true);
-
-    await waitFor(() => expect(getTitles()).toEqual(['Lorry gate closed']));
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { PICTURE_TIMEOUT_MS, STALL_WARNING_MS } from '../../hooks/usePlayback';
-import { ApiRefusal } from '../support/fakeApi';
+import { createRefusalHandler } from '../support/fakeApi';
 import { changeAppState, press, typeInto } from '../support/interactions';
 import { buildDevice, buildSite } from '../support/records';
 import { renderApp } from '../support/renderApp';
@@ -122,9 +122,7 @@ test('Reconnect reloads the page with a new token', async () => {
 
 test('a refused token shows the server’s message', async () => {
     const message = 'This site has no camera.';
-    function createLiveViewToken() {
-        throw new ApiRefusal(404, { errorCode: 'notFound', message });
-    }
+    const createLiveViewToken = createRefusalHandler(404, { errorCode: 'notFound', message });
 
     await openSite({ handlers: { createLiveViewToken } });
 
@@ -140,12 +138,20 @@ test('the WebView loads no other page', async () => {
     expect(onShouldStartLoadWithRequest({ url: 'https://other.invalid/' })).toBe(false);
 });
 
-test('video stops in the background, and starts again on return', async () => {
-    const { waitForConnectionStatus } = await openSite();
+test('video stops in the background', async () => {
+    await openSite();
     await findWebView();
 
     changeAppState('background');
+
     expect(screen.queryByTestId('web-view')).toBeNull();
+});
+
+test('video starts with a new token on return to the foreground', async () => {
+    const { waitForConnectionStatus } = await openSite();
+    await findWebView();
+    changeAppState('background');
+
     changeAppState('active');
 
     expect((await findWebView()).props.source).toEqual({ uri: getPlayerUrl(2) });

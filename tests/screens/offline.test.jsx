@@ -3,19 +3,16 @@ import { addNetworkStateListener } from 'expo-network';
 import { AccessibilityInfo } from 'react-native';
 import { commandRequested } from '../../store/commands/slice';
 import { connectionLost } from '../../store/connection/slice';
-import { changeAppState, press } from '../support/interactions';
-import { buildDevice, buildRecorder, buildSite } from '../support/records';
-import { launchApp, renderApp } from '../support/renderApp';
+import { press } from '../support/interactions';
+import { openControl } from '../support/openControl';
+import { launchApp } from '../support/renderApp';
 
 const BANNER_TEXT = 'Offline – showing last known states';
 
-async function openControl() {
-    const site = buildSite();
-    const gate = buildDevice(site, { state: 'open' });
-    const path = `/sites/${site.id}`;
-    const app = await renderApp({ path, sites: [site], devices: [buildRecorder(site), gate] });
+async function openControlWithGate() {
+    const app = await openControl({}, { deviceFields: [{ state: 'open' }] });
     await screen.findByRole('button', { name: 'Close Main gate', disabled: false });
-    return { ...app, site, gate, path };
+    return { ...app, gate: app.backend.devices[1] };
 }
 
 async function disconnect({ backend }) {
@@ -29,14 +26,14 @@ async function reconnect({ backend, waitForConnectionStatus }) {
 }
 
 test('check 10: an unreachable server shows the banner and disables the commands', async () => {
-    await disconnect(await openControl());
+    await disconnect(await openControlWithGate());
 
     expect(screen.getByRole('button', { name: 'Arm' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Close Main gate' })).toBeDisabled();
 });
 
 test('losing the network shows the banner without waiting for the socket', async () => {
-    await openControl();
+    await openControlWithGate();
     const [[handleNetworkState]] = addNetworkStateListener.mock.calls;
 
     act(() => handleNetworkState({ isConnected: false }));
@@ -45,7 +42,7 @@ test('losing the network shows the banner without waiting for the socket', async
 });
 
 test('a command requested while offline is not sent after reconnecting', async () => {
-    const app = await openControl();
+    const app = await openControlWithGate();
     await disconnect(app);
 
     act(() => void app.store.dispatch(commandRequested({ siteId: app.site.id, action: 'arm' })));
@@ -55,7 +52,7 @@ test('a command requested while offline is not sent after reconnecting', async (
 });
 
 test('states that changed while offline are shown after reconnecting', async () => {
-    const app = await openControl();
+    const app = await openControlWithGate();
     await disconnect(app);
 
     app.backend.updateDevice(app.gate, { state: 'closed' });
@@ -65,7 +62,7 @@ test('states that changed while offline are shown after reconnecting', async () 
 });
 
 test('a lock stays disabled after reconnecting until its state has been reloaded', async () => {
-    const app = await openControl();
+    const app = await openControlWithGate();
     await disconnect(app);
 
     app.backend.handlers.listDevices = () => new Promise(() => {});
@@ -75,7 +72,7 @@ test('a lock stays disabled after reconnecting until its state has been reloaded
 });
 
 test('a disconnection during arming shows Unknown, with no spinner', async () => {
-    const app = await openControl();
+    const app = await openControlWithGate();
     app.backend.realtime.setSilent(true);
     await press('Arm');
     await waitFor(() =>
@@ -89,8 +86,8 @@ test('a disconnection during arming shows Unknown, with no spinner', async () =>
 });
 
 test('a start without a connection shows the last known states', async () => {
-    const { backend, path, quit } = await openControl();
-    await quit();
+    const { backend, path, quitApp } = await openControlWithGate();
+    await quitApp();
     backend.realtime.setReachable(false);
 
     launchApp(backend, { path });
@@ -99,28 +96,8 @@ test('a start without a connection shows the last known states', async () => {
     expect(screen.getByRole('button', { name: 'Main gate, Open' })).toBeOnTheScreen();
 });
 
-test('returning to the foreground opens a new socket', async () => {
-    const { backend, waitForConnectionStatus } = await openControl();
-
-    changeAppState('background');
-    changeAppState('active');
-    await waitForConnectionStatus('online');
-
-    expect(backend.realtime.handshakes).toHaveLength(2);
-});
-
-test('the site list says that it is updating until the sites are reloaded', async () => {
-    const { backend } = await renderApp({ sites: [buildSite()] });
-    backend.handlers.listSites = () => new Promise(() => {});
-
-    changeAppState('background');
-    changeAppState('active');
-
-    expect(await screen.findByText('Updating…')).toBeOnTheScreen();
-});
-
 test('a server that was restored from a backup replaces newer states', async () => {
-    const app = await openControl();
+    const app = await openControlWithGate();
     app.backend.updateSite(app.site, { cctvState: 'armed' });
     app.backend.updateDevice(app.gate, { state: 'closed' });
     await screen.findByRole('button', { name: 'Main gate, Closed' });
@@ -135,23 +112,10 @@ test('a server that was restored from a backup replaces newer states', async () 
 });
 
 test('an outage is announced to screen readers once', async () => {
-    const app = await openControl();
+    const app = await openControlWithGate();
     await disconnect(app);
 
     act(() => void app.store.dispatch(connectionLost()));
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([[BANNER_TEXT]]);
-});
-
-test("a command expires by the server's clock, not the phone's", async () => {
-    const { backend, store } = await openControl();
-    const serverTime = new Date(Date.now() + 3_600_000);
-    backend.realtime.emit('replay:end', { shouldReloadFeed: false, serverTime });
-    await waitFor(() => expect(store.getState().connection.clockOffsetMs).toBeGreaterThan(60_000));
-
-    await press('Arm');
-    await screen.findByRole('heading', { name: 'Armed' });
-
-    const [{ body }] = backend.getRequests('sendCctvCommand');
-    expect(new Date(body.expiresAt).getTime()).toBeGreaterThan(serverTime.getTime());
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment-timezone';
-import { ApiRefusal } from '../support/fakeApi';
+import { createRefusalHandler } from '../support/fakeApi';
 import { pickDate, press } from '../support/interactions';
-import { buildRecorder, buildSite } from '../support/records';
+import { buildNextEvent, buildRecorder, buildSite } from '../support/records';
 import { renderApp } from '../support/renderApp';
 
 const MONDAY_ARM = { weekday: 1, time: '18:00', action: 'arm' };
@@ -43,14 +43,7 @@ test('check 5: Monday 18:00 arm, added to an empty schedule, is the next event',
     await screen.findByRole('button', { name: 'Edit Monday 18:00 arm' });
 
     const at = moment.tz('18:00', 'HH:mm', site.timeZone).isoWeekday(8).toISOString();
-    const nextEvent = {
-        at,
-        action: 'arm',
-        originalAt: at,
-        originalAction: 'arm',
-        overrideId: null,
-    };
-    backend.updateSite(site, { nextEvent });
+    backend.updateSite(site, { nextEvent: buildNextEvent(at, 'arm') });
     await press('Back');
 
     expect(await screen.findByText(/^Next: Arm · Monday.* 18:00/)).toBeOnTheScreen();
@@ -83,9 +76,11 @@ test('an entry needs a day', async () => {
 
 test('a duplicate shows an inline error until the days change', async () => {
     const message = 'Monday already has an entry at 18:00.';
-    function addScheduleEntries() {
-        throw new ApiRefusal(409, { errorCode: 'conflict', message, field: 'time' });
-    }
+    const addScheduleEntries = createRefusalHandler(409, {
+        errorCode: 'conflict',
+        message,
+        field: 'time',
+    });
     await openSchedule({ entries: [MONDAY_ARM], handlers: { addScheduleEntries } });
     await press('Add entry');
     await press('Every day');

@@ -1,14 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { ApiRefusal } from '../support/fakeApi';
+import { createRefusalHandler } from '../support/fakeApi';
 import { startFakeBackend } from '../support/fakeBackend';
 import { press } from '../support/interactions';
 import { buildSite } from '../support/records';
 import { launchApp, renderApp } from '../support/renderApp';
 
-function refuseSession() {
-    throw new ApiRefusal(401, { errorCode: 'unauthenticated', message: 'Not accepted.' });
-}
+const refuseSession = createRefusalHandler(401, {
+    errorCode: 'unauthenticated',
+    message: 'Not accepted.',
+});
 
 async function launchSignedOut({ handlers, services } = {}) {
     const backend = await startFakeBackend({ sites: [buildSite()], handlers });
@@ -63,10 +64,10 @@ test("closing the provider's page shows no error", async () => {
 });
 
 test('the session survives a restart', async () => {
-    const { backend, quit } = await launchSignedOut();
+    const { backend, quitApp } = await launchSignedOut();
     await press('Sign in');
     await screen.findByText('Yard A');
-    await quit();
+    await quitApp();
 
     await launchApp(backend).waitForConnectionStatus('online');
 
@@ -103,10 +104,10 @@ test('signing out ends the session on the server', async () => {
 });
 
 test('signing out leaves no token or site in storage', async () => {
-    const { quit } = await renderApp({ sites: [buildSite()] });
+    const { quitApp } = await renderApp({ sites: [buildSite()] });
 
     await signOut();
-    await quit();
+    await quitApp();
 
     const storedValues = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(storedValues)).not.toMatch(/test-token|Yard A/);

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiRefusal } from '../support/fakeApi';
+import { createRefusalHandler } from '../support/fakeApi';
 import { press, typeInto } from '../support/interactions';
 import { buildSite } from '../support/records';
 import { renderApp } from '../support/renderApp';
@@ -40,9 +40,11 @@ test('credentials in a pasted URL move into their fields', async () => {
 test('a password with a slash in the URL shows the server’s message inline', async () => {
     const backend = await openEditSite();
     const message = 'Type it in the Password field.';
-    backend.handlers.updateSite = () => {
-        throw new ApiRefusal(400, { errorCode: 'invalid', field: 'rtspUrl', message });
-    };
+    backend.handlers.updateSite = createRefusalHandler(400, {
+        errorCode: 'invalid',
+        field: 'rtspUrl',
+        message,
+    });
     await typeInto('RTSP URL', 'rtsp://admin:12/34@host/stream');
     fireEvent(screen.getByLabelText('RTSP URL'), 'blur');
 

@@ -98,9 +98,9 @@ test("1,000 sites with a problem each fit Android's limit for a row", async () =
     const sites = Array.from({ length: 1000 }, () =>
         buildSite({ name: 'x'.repeat(60), problems: [buildProblem()] }),
     );
-    const { quit } = await renderApp({ sites });
+    const { quitApp } = await renderApp({ sites });
 
-    await quit();
+    await quitApp();
 
     const row = await AsyncStorage.getItem('persist:sites');
     expect(row).toContain(sites.at(-1).id);

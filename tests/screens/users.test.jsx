@@ -1,43 +1,8 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { ApiRefusal } from '../support/fakeApi';
-import { press, typeInto } from '../support/interactions';
-import { buildInvitation, buildMember } from '../support/memberRecords';
-import { buildDevice, buildEvent, buildSite, buildUser } from '../support/records';
-import { renderApp } from '../support/renderApp';
-
-/** Opens Users as a member at `level`, on a site that also has Tom and one invitation. */
-async function openUsers({ level = 'admin', tomFields, handlers } = {}) {
-    const user = buildUser();
-    const site = buildSite({ level });
-    const gate = buildDevice(site);
-    const tom = buildMember(site, tomFields);
-    const members = [
-        buildMember(site, { userId: user.id, displayName: user.displayName, level }),
-        tom,
-    ];
-    const invitations = [buildInvitation(site)];
-    const app = await renderApp({
-        path: `/sites/${site.id}/users`,
-        user,
-        sites: [site],
-        devices: [gate, buildDevice(site, { type: 'keybox', name: 'Key box' })],
-        handlers: {
-            listMembers: () => ({ items: members }),
-            updateMember: ({ body }) => Object.assign(tom, body),
-            removeMember: () => void members.pop(),
-            listInvitations: () => ({ items: invitations }),
-            createInvitation: ({ body }) => buildInvitation(site, body),
-            resendInvitation: () => invitations[0],
-            cancelInvitation: () => void invitations.pop(),
-            ...handlers,
-        },
-    });
-    return { ...app, site, gate, tom };
-}
-
-const createRefusal = (status, body) => () => {
-    throw new ApiRefusal(status, body);
-};
+import { createRefusalHandler } from '../support/fakeApi';
+import { press } from '../support/interactions';
+import { openUsers } from '../support/openUsers';
+import { buildEvent } from '../support/records';
 
 async function expectLevelOptions(labels) {
     const group = await screen.findByLabelText('Level');
@@ -60,7 +25,10 @@ test.each([
 });
 
 test("check 8: a refused change shows the server's message and keeps the choice", async () => {
-    const updateMember = createRefusal(403, { errorCode: 'forbidden', message: 'Not allowed.' });
+    const updateMember = createRefusalHandler(403, {
+        errorCode: 'forbidden',
+        message: 'Not allowed.',
+    });
     await openUsers({ level: 'manager', handlers: { updateMember } });
     await press(/Tom Okafor/);
     await press('Manager', 'radio');
@@ -157,55 +125,4 @@ test('the only admin is told why they cannot leave', async () => {
     await press(/\(you\)/);
 
     expect(await screen.findByText('You are the only admin')).toBeOnTheScreen();
-});
-
-test('an invitation carries the trimmed address and the chosen lock', async () => {
-    const { backend, gate } = await openUsers();
-    await press('Invite someone');
-    await typeInto('E-mail address', ' ana@example.com ');
-    await press('Open Main gate', 'switch');
-
-    await press('Send invitation');
-
-    expect(await screen.findByRole('status')).toHaveTextContent(/Invitation sent/);
-    expect(backend.getRequests('createInvitation')[0].body).toEqual({
-        email: 'ana@example.com',
-        level: 'user',
-        canArm: false,
-        lockIds: [gate.id],
-    });
-});
-
-test.each([
-    ['ana', /Enter one e-mail address/],
-    ['tom@example.com', 'Already a member.'],
-])('inviting %s shows its error on the field', async (email, message) => {
-    const body = { errorCode: 'conflict', message: 'Already a member.', field: 'email' };
-    await openUsers({ handlers: { createInvitation: createRefusal(409, body) } });
-    await press('Invite someone');
-    await typeInto('E-mail address', email);
-
-    await press('Send invitation');
-
-    expect(await screen.findByText(message)).toBeOnTheScreen();
-    expect(screen.queryByRole('status')).toBeNull();
-});
-
-test('an invitation can be re-sent', async () => {
-    await openUsers();
-    await press(/sam@example.com/);
-
-    await press('Re-send');
-
-    expect(await screen.findByRole('status')).toHaveTextContent(/Invitation sent again/);
-});
-
-test('a cancelled invitation leaves the list', async () => {
-    await openUsers();
-    await press(/sam@example.com/);
-    await press('Cancel invitation');
-
-    await press('Withdraw');
-
-    await waitFor(() => expect(screen.queryByText('Invited')).toBeNull());
 });

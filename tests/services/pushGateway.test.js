@@ -2,9 +2,9 @@ import { waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { createLocalNotifications } from '../../services/localNotifications';
 import { createPushGateway } from '../../services/pushGateway';
+import { buildAlert } from '../support/alertRecords';
 import { addCleanupCallback } from '../support/cleanup';
 import { startFakeBackend } from '../support/fakeBackend';
-import { buildAlert } from '../support/memberRecords';
 import { buildSite } from '../support/records';
 
 jest.mock('expo-notifications', () => ({

@@ -11,6 +11,13 @@ export class ApiRefusal {
     }
 }
 
+/** Returns a handler that always answers with the error `body`. */
+export function createRefusalHandler(status, body) {
+    return () => {
+        throw new ApiRefusal(status, body);
+    };
+}
+
 /**
  * An HTTP server whose handlers are keyed by OpenAPI `operationId`. Responses, and the bodies of
  * accepted requests, are checked against the OpenAPI file.
@@ -19,7 +26,7 @@ export async function startFakeApi(handlers) {
     const requests = [];
     const contractErrors = [];
 
-    async function respond(request) {
+    async function handleRequest(request) {
         const url = new URL(request.url, 'http://localhost');
         const { operation, params } = matchOperation(request.method, url.pathname);
         const { operationId } = operation;
@@ -42,7 +49,7 @@ export async function startFakeApi(handlers) {
     }
 
     const httpServer = createServer(async (request, response) => {
-        const { status = 500, body } = await respond(request).catch((error) => {
+        const { status = 500, body } = await handleRequest(request).catch((error) => {
             if (!(error instanceof ApiRefusal)) contractErrors.push(error.message);
             return error;
         });

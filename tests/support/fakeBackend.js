@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { ACTIONS } from '../../constants/devices';
 import { startFakeRealtimeServer } from '../../dev/fakeRealtimeServer';
+import { buildPreferences } from './alertRecords';
 import { addCleanupCallback } from './cleanup';
 import { startFakeApi } from './fakeApi';
-import { buildPreferences } from './memberRecords';
 import { buildEvent, buildUser } from './records';
 
 const EVENT_PAGE_SIZE = 50;

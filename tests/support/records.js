@@ -23,6 +23,13 @@ const getNowText = () => new Date().toISOString();
 
 export const SENSOR_CAUSE = { source: 'sensor', actorUserId: null, actorName: null, details: {} };
 
+export const LOW_BATTERY_PROBLEM = {
+    kind: 'lowBattery',
+    priority: 10,
+    message: 'Main gate has a low battery',
+    remedy: null,
+};
+
 export function buildUser(fields) {
     return {
         id: randomUUID(),
@@ -73,6 +80,10 @@ export function buildSite({ level = 'admin', permissions, ...fields } = {}) {
         },
         ...fields,
     };
+}
+
+export function buildNextEvent(at, action) {
+    return { at, action, originalAt: at, originalAction: action, overrideId: null };
 }
 
 export function buildProblem(fields) {

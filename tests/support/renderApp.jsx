@@ -22,16 +22,16 @@ export function launchApp(backend, { path = '/', services: testServices } = {}) 
         />,
     );
 
-    async function quit() {
+    async function quitApp() {
         view.unmount();
         await persistor.flush();
         stop();
     }
-    addCleanupCallback(quit);
+    addCleanupCallback(quitApp);
 
     const waitForConnectionStatus = (status) =>
         waitFor(() => expect(selectConnectionStatus(store.getState())).toBe(status));
-    return { backend, services, store, quit, waitForConnectionStatus };
+    return { backend, services, store, quitApp, waitForConnectionStatus };
 }
 
 /** Opens the whole app at `path`, signed in and online. Other options go to `startFakeBackend`. */
