@@ -74,7 +74,7 @@ test('a device receives its own commands, and nothing of another device', async 
     assert.deepEqual(await waitForTopics(device, 1), [getDeviceTopic(SERIAL, 'command')]);
 });
 
-test("a device with the server's client id leaves the server's queued reports alone", async () => {
+test("a device with the server's client id does not discard the server's queued reports", async () => {
     const sessionOptions = { clientId: 'palisade-consumer', clean: false };
     const { client } = await connectClient(broker.serverUrl, sessionOptions);
     await client.endAsync();

@@ -24,7 +24,7 @@ const createProxyHeaders = (address) => ({ 'x-forwarded-for': address });
 const createProxiedClient = (address, token, target = instance) =>
     createApiClient(target, { token, headers: createProxyHeaders(address) });
 
-async function repeat(count, runOnce) {
+async function runSequentially(count, runOnce) {
     for (let index = 0; index < count; index += 1) await runOnce(index);
 }
 
@@ -65,7 +65,7 @@ test('headers over 16 KiB answer 431', async () => {
 
 test('clients behind the proxy have separate limits on public routes', async () => {
     const client = createProxiedClient('192.0.2.1');
-    await repeat(MAX_REQUESTS_PER_MINUTE, () => client.get('/auth/provider'));
+    await runSequentially(MAX_REQUESTS_PER_MINUTE, () => client.get('/auth/provider'));
 
     assert.equal((await client.get('/auth/provider')).status, 429);
     assert.equal((await createProxiedClient('192.0.2.2').get('/auth/provider')).status, 200);
@@ -73,7 +73,7 @@ test('clients behind the proxy have separate limits on public routes', async () 
 
 test('invalid tokens are limited for each address', async () => {
     const client = createProxiedClient('192.0.2.3', 'invalid');
-    await repeat(MAX_INVALID_TOKENS_PER_MINUTE, () => client.get('/sites'));
+    await runSequentially(MAX_INVALID_TOKENS_PER_MINUTE, () => client.get('/sites'));
 
     assert.equal((await client.get('/sites')).status, 429);
     assert.equal((await createProxiedClient('192.0.2.4', 'invalid').get('/sites')).status, 401);
@@ -83,14 +83,14 @@ test('a client that is not a trusted proxy cannot choose its address', async () 
     const target = await system.startInstance({ TRUSTED_PROXIES: '' });
     const requestSites = (index) =>
         createProxiedClient(`192.0.2.${index % 200}`, 'invalid', target).get('/sites');
-    await repeat(MAX_INVALID_TOKENS_PER_MINUTE, requestSites);
+    await runSequentially(MAX_INVALID_TOKENS_PER_MINUTE, requestSites);
 
     assert.equal((await requestSites(0)).status, 429);
 });
 
 test('invalid tokens in handshakes count toward the same limit', async () => {
     const client = createProxiedClient('192.0.2.5', 'invalid');
-    await repeat(MAX_INVALID_TOKENS_PER_MINUTE - 1, () => client.get('/sites'));
+    await runSequentially(MAX_INVALID_TOKENS_PER_MINUTE - 1, () => client.get('/sites'));
 
     assert.equal(await attemptHandshake('invalid', '192.0.2.5'), 'refused');
     assert.equal(await attemptHandshake('invalid', '192.0.2.5'), 'closed');
@@ -99,7 +99,9 @@ test('invalid tokens in handshakes count toward the same limit', async () => {
 test('handshakes are limited for each session', async () => {
     const admin = await insertAdmin(system.context);
     const otherAdmin = await insertAdmin(system.context);
-    await repeat(MAX_HANDSHAKES_PER_MINUTE, () => attemptHandshake(admin.token, '192.0.2.6'));
+    await runSequentially(MAX_HANDSHAKES_PER_MINUTE, () =>
+        attemptHandshake(admin.token, '192.0.2.6'),
+    );
 
     assert.equal(await attemptHandshake(admin.token, '192.0.2.6'), 'closed');
     assert.equal(await attemptHandshake(otherAdmin.token, '192.0.2.6'), 'accepted');

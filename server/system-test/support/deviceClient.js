@@ -4,7 +4,7 @@ import { getDeviceTopic } from '../../src/device-link/protocol.js';
 import { STATE_BY_ACTION } from '../../src/devices/deviceTypes.js';
 
 /**
- * Plays the device `serial`, or every device if it is `+`. Like firmware, it carries out and
+ * Simulates the device `serial`, or every device if it is `+`. Like firmware, it executes and
  * confirms each command that has not expired, unless `isSilent` is set.
  */
 export async function connectDeviceClient(url, { serial = '+', ...mqttOptions } = {}) {
@@ -14,7 +14,7 @@ export async function connectDeviceClient(url, { serial = '+', ...mqttOptions } 
     const deviceClient = {
         client,
         isSilent: false,
-        /** Every command with a physical action, whether or not it was carried out. */
+        /** Every command with a physical action, whether or not it was executed. */
         receivedCommands: [],
         executedCommands: [],
         /** Resolves when the broker has accepted the report. */

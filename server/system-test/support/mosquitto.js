@@ -8,7 +8,7 @@ import { startChildProcess } from './childProcess.js';
 import { findFreePort } from './findFreePort.js';
 
 const SERVER_USERNAME = 'palisade-server';
-// Exists only here. It lets one connection play thousands of devices.
+// A test-only user, with which one connection simulates thousands of devices.
 const FLEET_USERNAME = 'test-fleet';
 const FLEET_ACL = `\nuser ${FLEET_USERNAME}\ntopic readwrite #\n`;
 

@@ -54,6 +54,7 @@ export async function startSystem({ serials } = {}) {
         const instance = addService(await spawnServer({ ...environment, ...environmentOverrides }));
         await instance.waitForLine('Server listening');
         await waitUntil(async () => (await readHealth(instance)).status === 200);
+        // `connectSocket` adds the closing of its socket to `cleanupCallbacks`.
         return { ...instance, cleanupCallbacks };
     }
 
@@ -80,7 +81,7 @@ export async function startSystem({ serials } = {}) {
         connectDevice,
         connectFleet: async () => addService(await connectDeviceClient(broker.fleetUrl)),
         async stop() {
-            for (const cleanUp of cleanupCallbacks.reverse()) await cleanUp();
+            for (const callback of cleanupCallbacks.reverse()) await callback();
         },
     };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startSimulatorFixture } from './simulatorFixture.js';
+import { isSecondMessage, startSimulatorFixture } from './simulatorFixture.js';
 
 const listAnsweredStates = (reports) =>
     reports.filter(({ commandId }) => commandId).map(({ state }) => state);
@@ -70,7 +70,7 @@ test('reportState is answered with a snapshot', async (testContext) => {
 
     await sendCommand('PL-1', { action: 'reportState' });
 
-    const report = await waitForBody('PL-1', 'report', (body, index) => index === 1);
+    const report = await waitForBody('PL-1', 'report', isSecondMessage);
     assert.equal(report.isSnapshot, true);
 });
 

@@ -14,7 +14,9 @@ const DEVICES = [
     { serial: 'IO-1', channel: 2, type: 'ioController', state: 'off' },
 ];
 
-/** Starts a simulator for one test, with a client that plays the server's part. */
+export const isSecondMessage = (body, index) => index === 1;
+
+/** Starts a simulator for one test, with an MQTT client in place of the server. */
 export async function startSimulatorFixture(testContext, options) {
     const broker = await startBroker();
     const client = await mqtt.connectAsync(broker.url);

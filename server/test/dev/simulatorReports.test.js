@@ -2,9 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '../../src/time.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { startSimulatorFixture } from './simulatorFixture.js';
-
-const isSecondMessage = (body, index) => index === 1;
+import { isSecondMessage, startSimulatorFixture } from './simulatorFixture.js';
 
 test('a device sends a snapshot when it connects', async (testContext) => {
     const { waitForBody } = await startSimulatorFixture(testContext);

@@ -10,7 +10,7 @@ import { DAILY_ROUTINES } from '../dailyRoutines.js';
 import { TIME_ZONE } from '../sampleSites.js';
 
 const DAY_OFFSETS = [-2, -1, 0];
-// People are not punctual: their changes move by this much from one day to the next.
+// The daily shift of each unscheduled change, so that the days differ.
 const DAILY_DRIFT_MINUTES = -3;
 const CAUSE_BY_ORIGIN = { schedule: SCHEDULE_CAUSE, sensor: SENSOR_CAUSE };
 
