@@ -18,6 +18,16 @@ async function registerGateway(stack, loginKey) {
     return { messages, unregister: gateway.unregister };
 }
 
+async function unsubscribeFromFloods(phone, loginKey) {
+    await phone.signIn(loginKey);
+    await phone.openTab('Settings');
+    const saveResponse = phone.page.waitForResponse(
+        (response) => response.request().method() === 'PUT',
+    );
+    await phone.getSwitch('Flood').click();
+    await saveResponse;
+}
+
 test('check 9: Invert colours swaps open and closed on that site only', async ({
     phone,
     stack,
@@ -40,23 +50,26 @@ test('check 9: Invert colours swaps open and closed on that site only', async ({
     await expect(getState('Lorry gate', 'Open')).toHaveCSS('color', RED);
 });
 
-test('a flood shows under the bell, and reaches the gateway and inbox of subscribed members only', async ({
+test('a flood shows under the bell of an unsubscribed member', async ({ phone, stack }) => {
+    await unsubscribeFromFloods(phone, 'keyholder');
+    await phone.openTab('Sites');
+
+    await stack.simulator.setState('FS-1001', 'wet');
+
+    await phone.getButton('Alerts, 1 not acknowledged').click();
+    await expect(phone.getText(FLOOD_MESSAGE)).toBeVisible();
+});
+
+test('a flood reaches the gateway and inbox of subscribed members only', async ({
     phone,
-    page,
     stack,
 }) => {
     const subscribed = await registerGateway(stack, 'manager');
     const unsubscribed = await registerGateway(stack, 'keyholder');
-    await phone.signIn('keyholder');
-    await phone.openTab('Settings');
-    const saveResponse = page.waitForResponse((response) => response.request().method() === 'PUT');
-    await phone.getSwitch('Flood').click();
-    await saveResponse;
-    await phone.openTab('Sites');
+    await unsubscribeFromFloods(phone, 'keyholder');
 
     await stack.simulator.setState('FS-1001', 'wet');
-    await phone.getButton('Alerts, 1 not acknowledged').click();
-    await expect(phone.getText(FLOOD_MESSAGE)).toBeVisible();
+    await expect.poll(() => subscribed.messages).toEqual([FLOOD_MESSAGE]);
     // Everyone gets this later alert, so its arrival shows that the flood's delivery has ended.
     await stack.simulator.setState('CS-1001', 'open');
 

@@ -42,21 +42,25 @@ test('an invited person signs in and can open only the lock they were given', as
     await expect(phone.getText('4 members')).toBeVisible();
 });
 
-test("a change of access and a removal reach the member's phone at once", async ({
-    phone,
-    secondPhone,
-}) => {
+test("a change of access reaches the member's phone at once", async ({ phone, secondPhone }) => {
     await secondPhone.signInToSite('keyholder', 'Yard A');
     await openUsers(phone, 'admin');
 
     await phone.getRow('Tom Okafor').click();
     await phone.getSwitch('Open Key box').click();
     await phone.getButton('Save').click();
+
     await expect(secondPhone.getButton('Open Key box')).toBeVisible();
+});
+
+test("a removal reaches the member's phone at once", async ({ phone, secondPhone }) => {
+    await secondPhone.signInToSite('keyholder', 'Yard A');
+    await openUsers(phone, 'admin');
 
     await phone.getRow('Tom Okafor').click();
     await phone.getButton('Remove from Yard A').click();
     await phone.getButton('Remove').click();
+
     await expect(secondPhone.getText('You no longer have access to Yard A')).toBeVisible();
     await expect(secondPhone.getText('Ask for an invitation')).toBeVisible();
 });

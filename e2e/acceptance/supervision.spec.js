@@ -5,6 +5,14 @@ async function openSimulatorSite(secondPhone, stack, siteName) {
     return secondPhone.page.getByRole('region', { name: siteName });
 }
 
+const clickButton = (card, name) => card.getByRole('button', { name }).click();
+const setFastClock = (card) => card.getByLabel('Clock').selectOption('12 s fast');
+
+async function setLowBattery(card) {
+    await card.getByLabel('Battery (%)').fill('9');
+    await card.getByLabel('Battery (%)').blur();
+}
+
 test('a power cut takes an armed site out of the count until power returns', async ({
     phone,
     secondPhone,
@@ -26,32 +34,33 @@ test('a power cut takes an armed site out of the count until power returns', asy
     await expect(phone.getText('1 needs attention')).toBeVisible();
 });
 
-test('the simulator page produces the faults of a lock and of a recorder', async ({
-    phone,
-    secondPhone,
-    stack,
-}) => {
-    await phone.signInToSite('admin', 'North Compound');
-    const site = await openSimulatorSite(secondPhone, stack, 'North Compound');
-    const gate = site.getByRole('article', { name: 'Compound gate' });
-    const recorder = site.getByRole('article', { name: 'CCTV' });
-    await gate.getByText('Faults').click();
-    await recorder.getByText('Faults').click();
+for (const [deviceName, injectFault, expectedProblem] of [
+    ['Compound gate', (card) => clickButton(card, 'Jam'), 'Compound gate is jammed'],
+    ['Compound gate', (card) => clickButton(card, 'Force open'), 'Compound gate was forced'],
+    ['Compound gate', setLowBattery, 'Compound gate has a low battery'],
+    ['Compound gate', setFastClock, 'Compound gate has the wrong time'],
+    [
+        'Compound gate',
+        (card) => clickButton(card, 'Report burst'),
+        'Compound gate is reporting too often',
+    ],
+    ['CCTV', (card) => clickButton(card, 'Restart'), /^CCTV disarmed unexpectedly/],
+]) {
+    test(`the simulator page produces the problem ${expectedProblem}`, async ({
+        phone,
+        secondPhone,
+        stack,
+    }) => {
+        await phone.signInToSite('admin', 'North Compound');
+        const site = await openSimulatorSite(secondPhone, stack, 'North Compound');
+        const card = site.getByRole('article', { name: deviceName });
+        await card.getByText('Faults').click();
 
-    await gate.getByRole('button', { name: 'Jam' }).click();
-    await expect(phone.getText('Compound gate is jammed')).toBeVisible();
-    await gate.getByRole('button', { name: 'Force open' }).click();
-    await expect(phone.getText('Compound gate was forced')).toBeVisible();
-    await gate.getByLabel('Battery (%)').fill('9');
-    await gate.getByLabel('Battery (%)').blur();
-    await expect(phone.getText('Compound gate has a low battery')).toBeVisible();
-    await gate.getByLabel('Clock').selectOption('12 s fast');
-    await expect(phone.getText('Compound gate has the wrong time')).toBeVisible();
-    await gate.getByRole('button', { name: 'Report burst' }).click();
-    await expect(phone.getText('Compound gate is reporting too often')).toBeVisible();
-    await recorder.getByRole('button', { name: 'Restart' }).click();
-    await expect(phone.getText(/^CCTV disarmed unexpectedly/)).toBeVisible();
-});
+        await injectFault(card);
+
+        await expect(phone.getText(expectedProblem)).toBeVisible();
+    });
+}
 
 test('a less urgent problem shows its advice once it is expanded', async ({ phone, stack }) => {
     const advice = phone.getText('Replace the battery before it runs out.');
