@@ -5,6 +5,7 @@ import { SENSOR_CAUSE } from '../events/causes.js';
 import { fireRules } from '../rules/fireRules.js';
 import { getEarlierInstant, SECOND_MS } from '../time.js';
 import { DEVICE_TYPES, isRecorder, STATE_BY_ACTION } from './deviceTypes.js';
+import { clearReportLimit } from './reportLimit.js';
 import { updateDevice } from './siteDevices.js';
 import { trackRecorderReport } from './trackRecorderReport.js';
 
@@ -62,6 +63,7 @@ export async function applyReport(transaction, device, report) {
         battery: report.battery ?? device.battery,
         signalStrength: report.signalStrength ?? device.signalStrength,
     });
+    if (device.isStateRequested) clearReportLimit(transaction, device);
     if (isRecorder(device)) {
         const isCommanded = Boolean(command);
         trackRecorderReport(transaction, device, { state: report.state, cause, isCommanded });

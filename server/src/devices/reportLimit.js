@@ -43,6 +43,11 @@ export function countReport(context, serial, report) {
 export function startReportLimit(transaction, serial) {
     const reportsLimitedUntil = addMilliseconds(transaction.now, REPORT_LIMIT_DURATION_MS);
     for (const device of transaction.devices) {
-        if (device.serial === serial) updateDevice(transaction, device, { reportsLimitedUntil });
+        if (device.serial !== serial) continue;
+        updateDevice(transaction, device, { reportsLimitedUntil, isStateRequested: false });
     }
+}
+
+export function clearReportLimit(transaction, device) {
+    updateDevice(transaction, device, { reportsLimitedUntil: null, isStateRequested: false });
 }

@@ -10,7 +10,7 @@ const SITE_COLUMNS = `
 const DEVICE_COLUMNS = `
     name, is_important, state, state_changed_at, state_cause, fault_type, battery, signal_strength,
     last_seen, offline_since, clock_offset_ms, is_clock_wrong, reports_limited_until,
-    automatic_arm, disarm`;
+    is_state_requested, automatic_arm, disarm`;
 
 // One statement, because the time from a report to its rule's command grows with their number.
 const WRITE_SQL = `

@@ -8,8 +8,9 @@ import {
     MAX_REPORTS_PER_MINUTE,
     REPORT_LIMIT_DURATION_MS,
 } from '../../src/devices/reportLimit.js';
+import { STATE_REQUEST_INTERVAL_MS } from '../../src/supervision/requestSkippedStates.js';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
-import { createSite, readDevice } from '../support/fixtures.js';
+import { createSite, readDevice, readSite } from '../support/fixtures.js';
 import { START_TIME, useTestServer } from '../support/testServer.js';
 import {
     countStateRequests,
@@ -68,6 +69,38 @@ test('afterwards the state is requested and accepted, and the problem clears', a
     assert.equal(await countStateRequests(server, gate), requestCount + 1);
     assert.equal((await readDevice(site, gate)).state, 'open');
     assert.deepEqual(await readProblemMessages(site), []);
+});
+
+/** Returns an open gate whose last accepted report said closed, just after its limit expired. */
+async function createGateAfterLimit() {
+    const { site, gate } = await createGateAtLimit();
+    await server.deviceNetwork.report(gate, 'open');
+    await server.advanceTime(REPORT_LIMIT_DURATION_MS);
+    return { site, gate };
+}
+
+test('the state from before the limit does not count while its request is unanswered', async () => {
+    const { site } = await createGateAfterLimit();
+
+    assert.equal((await readSite(site)).closedEntranceCount, 0);
+});
+
+test('an unanswered state request is repeated', async () => {
+    const { gate } = await createGateAfterLimit();
+    const requestCount = await countStateRequests(server, gate);
+
+    await server.advanceTime(STATE_REQUEST_INTERVAL_MS);
+
+    assert.equal(await countStateRequests(server, gate), requestCount + 1);
+});
+
+test('the limit is cleared for a device that has gone offline', async () => {
+    const { site, gate } = await createGateAfterLimit();
+    await server.deviceNetwork.publish(gate, 'availability', 'offline');
+
+    await server.advanceTime(STATE_REQUEST_INTERVAL_MS);
+
+    assert.deepEqual(await readProblemMessages(site), [`${gate.name} is offline`]);
 });
 
 test('a backlog that is dated over several minutes is not limited', async () => {
