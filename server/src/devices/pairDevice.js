@@ -1,7 +1,8 @@
 import { requestState } from '../commands/sendCommand.js';
 import { queryRow, queryRows } from '../database/query.js';
-import { createConflictError } from '../errors.js';
+import { createConflictError, createInvalidError } from '../errors.js';
 import { appendEvent } from '../events/appendEvent.js';
+import { isLock, isRecorder } from './deviceTypes.js';
 import { updateDevice } from './siteDevices.js';
 
 const MAX_DEVICES_PER_SITE = 200;
@@ -30,6 +31,9 @@ async function assertSerialAvailable({ client, site }, { serial, channel }) {
 
 export async function pairDevice(transaction, input, cause) {
     const { serial, type, name, channel = null, isImportant = type === 'floodSensor' } = input;
+    if (channel !== null && (isLock(input) || isRecorder(input))) {
+        throw createInvalidError('Only an output or a sensor can have a channel.', 'channel');
+    }
     if (transaction.devices.length >= MAX_DEVICES_PER_SITE) {
         throw createConflictError(`A site can have at most ${MAX_DEVICES_PER_SITE} devices.`);
     }

@@ -68,9 +68,12 @@ test('a serial paired on the same site names its device', async () => {
 });
 
 test('a serial belongs to one site, whatever the channel', async () => {
-    await requestPairing(await createSite(server), { channel: 1 });
+    await requestPairing(await createSite(server), { type: 'ioController', channel: 1 });
 
-    const { body } = await requestPairing(await createSite(server), { channel: 2 });
+    const { body } = await requestPairing(await createSite(server), {
+        type: 'ioController',
+        channel: 2,
+    });
 
     assert.equal(body.message, 'This serial number is already paired with another site.');
 });
@@ -91,11 +94,21 @@ for (const [pairedChannel, newChannel, expectedStatus] of [
     });
 }
 
+for (const type of ['cctv', 'padlock', 'keybox']) {
+    test(`a channel on a ${type} gets an inline error`, async () => {
+        const { body } = await requestPairing(await createSite(server), { type, channel: 1 });
+
+        assert.equal(body.field, 'channel');
+    });
+}
+
 test('one of several sites that pair a serial at once succeeds', async () => {
     const sites = await Promise.all(times(5, () => createSite(server)));
 
     const responses = await Promise.all(
-        sites.map((site, index) => requestPairing(site, { channel: index + 1 })),
+        sites.map((site, index) =>
+            requestPairing(site, { type: 'ioController', channel: index + 1 }),
+        ),
     );
 
     assert.deepEqual(responses.map(({ status }) => status).sort(), [201, 409, 409, 409, 409]);
