@@ -17,9 +17,14 @@ import { connectSocket } from './socket';
  */
 export function createPushGateway(apiUrl, localNotifications) {
     const handlers = new Set();
+    // A replay repeats the alerts that the previous connection delivered.
+    const receivedIds = new Set();
     let connection;
+    let alertsSince;
 
     async function handlePush(alert) {
+        if (receivedIds.has(alert.id)) return;
+        receivedIds.add(alert.id);
         // After a failure, as after a denied permission, the app shows the alert itself.
         const isShown = await localNotifications.showAlert(alert).catch(() => false);
         handlers.forEach((handler) => handler(alert, isShown ? 'shown' : 'notShown'));
@@ -28,12 +33,17 @@ export function createPushGateway(apiUrl, localNotifications) {
     return {
         async register(token) {
             connection?.close();
-            connection = connectSocket(apiUrl, () => ({ token, isAlertsOnly: true }));
+            connection = connectSocket(apiUrl, () => ({ token, isAlertsOnly: true, alertsSince }));
             connection.socket.on('alert:push', handlePush);
+            connection.socket.on('replay:end', ({ serverTime }) => {
+                alertsSince = serverTime;
+            });
             return { isPermissionGranted: await localNotifications.requestPermission() };
         },
         unregister() {
             connection?.close();
+            alertsSince = undefined;
+            receivedIds.clear();
             localNotifications.dismissAll();
         },
         onAlert(handler) {

@@ -92,6 +92,30 @@ test('after registering again each alert is delivered once', async () => {
     expect(handler).toHaveBeenCalledTimes(2);
 });
 
+test('a later handshake asks for the alerts since the last replay', async () => {
+    const { gateway, realtime, handler } = await registerGateway();
+    const serverTime = '2027-01-11T12:00:00.000Z';
+    realtime.emit('replay:end', { serverTime });
+    realtime.emit('alert:push', alert);
+    await waitFor(() => expect(handler).toHaveBeenCalled());
+
+    await gateway.register('test-token');
+
+    await waitFor(() => expect(realtime.handshakes[1]).toMatchObject({ alertsSince: serverTime }));
+});
+
+test('an alert that is pushed again is not shown again', async () => {
+    const { realtime, handler } = await registerGateway();
+    const laterAlert = buildAlert(buildSite());
+
+    realtime.emit('alert:push', alert);
+    realtime.emit('alert:push', alert);
+    realtime.emit('alert:push', laterAlert);
+
+    await waitFor(() => expect(handler).toHaveBeenCalledWith(laterAlert, 'shown'));
+    expect(handler).toHaveBeenCalledTimes(2);
+});
+
 test('a tap on a notification reaches the handler', async () => {
     const { handler } = await registerGateway();
 

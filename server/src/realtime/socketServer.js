@@ -1,15 +1,14 @@
 import { Server } from 'socket.io';
 import { authenticateToken } from '../auth/sessions.js';
 import { createHandshakeGuard } from './createHandshakeGuard.js';
-import { getPushRoom, getSessionRoom, getSiteRoom, getUserRoom } from './messages.js';
-import { readReplay } from './readReplay.js';
+import { getSessionRoom, getSiteRoom } from './messages.js';
+import { readSubscription } from './readSubscription.js';
 
 // A client notices a dead link after the sum of these two.
 const PING_INTERVAL_MS = 8000;
 const PING_TIMEOUT_MS = 6000;
 const MAX_HANDSHAKE_BYTES = 1024 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 10_000;
-const EMPTY_REPLAY = { events: [], lastSequenceNumbers: new Map(), isIncomplete: false };
 
 /** An event's notification can arrive during or after the replay that included the event. */
 function isReplayed(socket, { name, payload }) {
@@ -27,13 +26,6 @@ function applyMessage({ name, payload }, recipients) {
         recipients.socketsLeave(getSiteRoom(payload.siteId));
     }
     if (name === 'session:ended') recipients.disconnectSockets(true);
-}
-
-/** Returns the rooms that a handshake asks for, and what `readReplay` returns for them. */
-async function readSubscription(pool, userId, { isAlertsOnly, lastEventIds }) {
-    if (isAlertsOnly) return { rooms: [getPushRoom(userId)], replay: EMPTY_REPLAY };
-    const replay = await readReplay(pool, userId, lastEventIds);
-    return { rooms: [getUserRoom(userId), ...replay.siteIds.map(getSiteRoom)], replay };
 }
 
 export function createSocketServer(httpServer, { context, authenticateClient, isListening }) {
@@ -64,14 +56,14 @@ export function createSocketServer(httpServer, { context, authenticateClient, is
         try {
             // The session is read again because it can have ended before buffering began.
             const { sessionId, user } = await authenticateToken(context, auth.token);
-            const { rooms, replay } = await readSubscription(context.pool, user.id, auth);
+            const subscription = await readSubscription(context.pool, user, auth);
             if (socket.disconnected) return;
 
-            socket.data.lastSequenceNumbers = replay.lastSequenceNumbers;
-            socket.join([getSessionRoom(sessionId), ...rooms]);
-            replay.events.forEach((event) => socket.emit('event:new', event));
+            socket.data.lastSequenceNumbers = subscription.lastSequenceNumbers;
+            socket.join([getSessionRoom(sessionId), ...subscription.rooms]);
+            subscription.messages.forEach(({ name, payload }) => socket.emit(name, payload));
             socket.emit('replay:end', {
-                shouldReloadFeed: replay.isIncomplete,
+                shouldReloadFeed: subscription.isIncomplete,
                 serverTime: context.getNow(),
             });
 

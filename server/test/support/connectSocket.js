@@ -31,6 +31,6 @@ export function connectSocket(server, { token }, lastEventIds) {
     return recordMessages(openSocket(server, { token, lastEventIds }));
 }
 
-export function connectPushGateway(server, { token }) {
-    return recordMessages(openSocket(server, { token, isAlertsOnly: true }));
+export function connectPushGateway(server, { token }, alertsSince) {
+    return recordMessages(openSocket(server, { token, isAlertsOnly: true, alertsSince }));
 }
