@@ -41,7 +41,7 @@ export default function SignInScreen() {
                     onPress={() => dispatch(signInRequested())}
                 />
                 <StyledText variant="small" color={COLORS.secondaryText} isCentered>
-                    Use the work account your invitation was sent to.
+                    Use the work account your invitation was&nbsp;sent&nbsp;to.
                 </StyledText>
             </ScrollContent>
         </Screen>

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../constants/colors';
 import { GAP, GUTTER, RADII } from '../constants/layout';
 import Button from './Button';
@@ -17,24 +18,25 @@ function DialogPanel({
     onConfirm,
     onClose,
 }) {
+    const { top, bottom } = useSafeAreaInsets();
     const fadeStyle = useAnimatedStyle(() => ({
         opacity: progress.get(),
         transform: [{ scale: 0.94 + progress.get() * 0.06 }],
     }));
     return (
-        <View style={styles.container}>
+        <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
             <Animated.View
                 role="alertdialog"
                 aria-label={title}
                 onAccessibilityEscape={onClose}
                 style={[styles.panel, fadeStyle]}
             >
-                <StyledText role="heading" variant="title">
-                    {title}
-                </StyledText>
-                <StyledText color={COLORS.secondaryText} style={styles.message}>
-                    {message}
-                </StyledText>
+                <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+                    <StyledText role="heading" variant="title">
+                        {title}
+                    </StyledText>
+                    <StyledText color={COLORS.secondaryText}>{message}</StyledText>
+                </ScrollView>
                 <Button
                     label={confirmLabel}
                     variant={isDestructive ? 'destructive' : 'primary'}
@@ -63,13 +65,14 @@ const styles = StyleSheet.create({
     },
     panel: {
         width: '100%',
-        maxWidth: 350,
+        maxWidth: 330,
+        flexShrink: 1,
         gap: GAP,
         padding: 22,
         borderRadius: RADII.sheet,
         borderWidth: 1,
         borderColor: COLORS.border,
-        backgroundColor: COLORS.card,
+        backgroundColor: COLORS.raised,
     },
-    message: { marginBottom: GAP },
+    text: { gap: GAP, paddingBottom: GAP },
 });

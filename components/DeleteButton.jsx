@@ -5,13 +5,7 @@ import Button from './Button';
 import ConfirmDialog from './ConfirmDialog';
 
 /** A destructive button that asks first. `onConfirm` returns a promise. */
-export default function DeleteButton({
-    label,
-    title,
-    message,
-    confirmLabel = 'Delete',
-    onConfirm,
-}) {
+export default function DeleteButton({ label, onConfirm, ...dialogProps }) {
     const isOnline = useSelector(selectIsOnline);
     const [isConfirming, setIsConfirming] = useState(false);
     const [isDeleting, setIsDeleting] = useState(false);
@@ -33,13 +27,12 @@ export default function DeleteButton({
             />
             <ConfirmDialog
                 visible={isConfirming}
-                title={title}
-                message={message}
-                confirmLabel={confirmLabel}
+                confirmLabel="Delete"
                 isDestructive
                 isLoading={isDeleting}
                 onConfirm={handleConfirm}
                 onClose={() => setIsConfirming(false)}
+                {...dialogProps}
             />
         </>
     );

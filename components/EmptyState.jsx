@@ -1,18 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../constants/colors';
 import { RADII } from '../constants/layout';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { addAlpha } from '../utils/colors';
 import Icon from './Icon';
 import StyledText from './StyledText';
 
+const RING = { outerPadding: 16, innerPadding: 28, iconSize: 46 };
+const COMPACT_RING = { outerPadding: 10, innerPadding: 16, iconSize: 32 };
+
 /** `children` hold the action that resolves the state. */
 export default function EmptyState({ icon, title, message, color = COLORS.actionText, children }) {
+    const { outerPadding, innerPadding, iconSize } = useIsCompact() ? COMPACT_RING : RING;
     const ringColor = { backgroundColor: addAlpha(color, 0.06) };
     return (
         <View style={styles.container}>
-            <View style={[styles.ring, ringColor]}>
-                <View style={[styles.ring, styles.innerRing, ringColor]}>
-                    <Icon name={icon} size={46} color={color} />
+            <View style={[styles.ring, ringColor, { padding: outerPadding }]}>
+                <View style={[styles.ring, ringColor, { padding: innerPadding }]}>
+                    <Icon name={icon} size={iconSize} color={color} />
                 </View>
             </View>
             <StyledText role="heading" variant="title" isCentered style={styles.title}>
@@ -27,9 +32,8 @@ export default function EmptyState({ icon, title, message, color = COLORS.action
 }
 
 const styles = StyleSheet.create({
-    container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 24 },
-    ring: { padding: 16, borderRadius: RADII.capsule },
-    innerRing: { padding: 28 },
+    container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 16 },
+    ring: { borderRadius: RADII.capsule },
     title: { marginTop: 18 },
     message: { marginTop: 8, maxWidth: 300 },
     action: { marginTop: 22, minWidth: 180 },

@@ -1,4 +1,5 @@
 import EmptyState from './EmptyState';
+import GoBackButton from './GoBackButton';
 import Screen from './Screen';
 import ScrollContent from './ScrollContent';
 import StackHeader from './StackHeader';
@@ -11,7 +12,9 @@ export default function NotPermittedScreen({ title, subtitle }) {
                     icon="account-lock-outline"
                     title="Not available at your level"
                     message="Ask an admin if you need access to this."
-                />
+                >
+                    <GoBackButton />
+                </EmptyState>
             </ScrollContent>
         </Screen>
     );

@@ -3,17 +3,24 @@ import { useSelector } from 'react-redux';
 import { COLORS } from '../constants/colors';
 import { OFFLINE_MESSAGE } from '../constants/connection';
 import { GAP, GUTTER, RADII } from '../constants/layout';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { selectIsOffline } from '../store/connection/slice';
 import { getTintedSurface } from '../utils/colors';
 import Icon from './Icon';
 import StyledText from './StyledText';
 
 export default function OfflineBanner() {
-    if (!useSelector(selectIsOffline)) return null;
+    const isOffline = useSelector(selectIsOffline);
+    const isCompact = useIsCompact();
+    if (!isOffline) return null;
     return (
         <View role="alert" style={styles.banner}>
             <Icon name="wifi-off" size={16} color={COLORS.warning} />
-            <StyledText variant="captionStrong" color={COLORS.warning} style={styles.text}>
+            <StyledText
+                variant={isCompact ? 'smallStrong' : 'captionStrong'}
+                color={COLORS.warning}
+                style={styles.text}
+            >
                 {OFFLINE_MESSAGE}
             </StyledText>
         </View>

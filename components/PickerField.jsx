@@ -34,5 +34,5 @@ export default function PickerField({
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    text: { flex: 1, gap: 4 },
+    text: { flex: 1, alignSelf: 'flex-start', gap: 4 },
 });

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
         borderColor: COLORS.border,
         backgroundColor: COLORS.control,
     },
-    input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, fontSize: 15 },
+    input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET },
     clearButton: {
         width: TOUCH_TARGET,
         height: TOUCH_TARGET,

@@ -42,7 +42,7 @@ export default function TextField({ control, name, rules, label, hint, ...inputP
                     onChangeText={onChange}
                     onFocus={() => setIsFocused(true)}
                     onBlur={handleBlur}
-                    style={fieldStyles.input}
+                    style={[fieldStyles.input, value !== '' && fieldStyles.filled]}
                     {...INPUT_APPEARANCE_PROPS}
                     {...inputProps}
                 />

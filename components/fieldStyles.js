@@ -15,6 +15,7 @@ export const fieldStyles = StyleSheet.create({
         backgroundColor: COLORS.card,
     },
     focused: { borderColor: COLORS.actionText },
+    filled: { fontFamily: FONTS.semibold },
     invalid: { borderColor: COLORS.error },
     // The box shows the focus, so the input draws no outline of its own.
     input: {
@@ -22,7 +23,7 @@ export const fieldStyles = StyleSheet.create({
         padding: 0,
         color: COLORS.text,
         fontFamily: FONTS.regular,
-        fontSize: 16,
+        fontSize: 15,
         outlineStyle: 'solid',
         outlineWidth: 0,
     },

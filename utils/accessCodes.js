@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { joinParts } from './text';
+import { joinParts, preventLineBreaks } from './text';
 import { formatDateTime, formatForeignTimeZone, formatTime, formatTimeZone } from './time';
 
 const MAX_VALIDITY_DAYS = 90;
@@ -59,12 +59,10 @@ export function formatPeriod({ validFrom, validTo }, timeZone, now) {
     return `${formatPeriodBoundary(validFrom, timeZone, now)} – ${endText}`;
 }
 
-/** As `formatPeriod`, with the zone's name if it is not the phone's. */
+/** As `formatPeriod`, but it wraps only at the dash, and names a zone that is not the phone's. */
 export function formatZonedPeriod(period, timeZone, now) {
-    return joinParts(
-        formatPeriod(period, timeZone, now),
-        formatForeignTimeZone(period.validFrom, timeZone),
-    );
+    const boundaries = formatPeriod(period, timeZone, now).split(' – ').map(preventLineBreaks);
+    return joinParts(boundaries.join(' – '), formatForeignTimeZone(period.validFrom, timeZone));
 }
 
 /** The recipient can be in any time zone, so the site's is always named. */

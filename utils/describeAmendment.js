@@ -32,5 +32,5 @@ export function describeAmendment({ name, timeZone, cctvState, nextEvent }, { at
 
 export function describeSkip({ name, timeZone, nextEvent: { at, action } }, now) {
     const time = formatOccurrenceTime(at, timeZone, now);
-    return `${name} will not ${action} on ${time}. The CCTV is left as it is until the following event.`;
+    return `${name} will not ${action} as planned (${time}). The CCTV is left as it is until the following event.`;
 }

@@ -3,18 +3,21 @@ import { formatCount } from './text';
 
 const ICON_BY_KIND = {
     lockForced: 'lock-open-alert-outline',
+    flood: 'water-alert-outline',
     leftDisarmed: 'account-clock-outline',
     offline: 'wifi-off',
-    entranceLeftOpen: 'gate-open',
+    entranceLeftOpen: 'door-open',
     lockJammed: 'lock-alert-outline',
     lowBattery: 'battery-alert-variant-outline',
     clockDrift: 'clock-alert-outline',
 };
 
+const URGENT_KINDS = ['lockForced', 'flood'];
+
 export function getProblemAppearance(kind) {
     return {
         icon: ICON_BY_KIND[kind] ?? 'alert-triangle',
-        color: kind === 'lockForced' ? COLORS.error : COLORS.warning,
+        color: URGENT_KINDS.includes(kind) ? COLORS.error : COLORS.warning,
     };
 }
 

@@ -6,6 +6,11 @@ export function joinParts(...parts) {
     return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps `text` on one line when the text around it wraps. */
+export function preventLineBreaks(text) {
+    return text.replaceAll(' ', '\u00a0');
+}
+
 export function capitalize(text) {
     return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -34,6 +34,7 @@ export default function GeneratedCodeSheet({ site, accessCode, onClose }) {
                 message="The code still works, but nobody can look it up again."
                 confirmLabel="Close"
                 cancelLabel="Back to the code"
+                isDestructive
                 onConfirm={handleConfirm}
                 onClose={() => setIsConfirming(false)}
             />

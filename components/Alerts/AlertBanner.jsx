@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
         right: 12,
         flexDirection: 'row',
         alignItems: 'center',
+        gap: 8,
         paddingHorizontal: 14,
         borderRadius: RADII.card,
         borderWidth: 1,

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { GAP } from '../../constants/layout';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectSiteDevices } from '../../store/devices/slice';
 import { selectSite } from '../../store/sites/slice';
 import { canCommandDevice } from '../../utils/devices';
@@ -19,15 +18,12 @@ function useDeviceIds({ siteId, isIncluded, isCommandable }) {
     }, shallowEqual);
 }
 
-/** A tile without a neighbour fills its row. */
 function TileRows({ siteId, deviceIds }) {
-    const isCompact = useIsCompact();
+    if (deviceIds.length === 0) return null;
     return (
         <View style={styles.rows}>
             {deviceIds.map((deviceId) => (
-                <View key={deviceId} style={[styles.cell, isCompact && styles.compactCell]}>
-                    <DeviceTile siteId={siteId} deviceId={deviceId} />
-                </View>
+                <DeviceTile key={deviceId} siteId={siteId} deviceId={deviceId} />
             ))}
         </View>
     );
@@ -54,9 +50,6 @@ export default function DeviceGrid({ siteId, title, isIncluded }) {
 }
 
 const styles = StyleSheet.create({
-    grid: { margin: -GAP / 2 },
-    rows: { flexDirection: 'row', flexWrap: 'wrap' },
-    // Under a half, so that pixel rounding cannot wrap the second tile.
-    cell: { width: '49%', flexGrow: 1, padding: GAP / 2 },
-    compactCell: { width: '100%' },
+    grid: { gap: GAP },
+    rows: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
 });

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TOUCH_TARGET } from '../../constants/layout';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { selectDevice } from '../../store/devices/slice';
 import { selectSite } from '../../store/sites/slice';
 import { getDeviceAppearance, isRecorder } from '../../utils/devices';
@@ -13,14 +14,23 @@ import IconBadge from '../IconBadge';
 import StyledText from '../StyledText';
 import Touchable from '../Touchable';
 
+// A longer name takes a whole row, because a lock must never be opened by a truncated name.
+const MAX_HALF_WIDTH_NAME_LENGTH = 20;
+
 function DeviceTile({ siteId, deviceId }) {
     const device = useSelector((state) => selectDevice(state, siteId, deviceId));
     const invertColours = useSelector((state) => selectSite(state, siteId)?.invertColours);
+    const isCompact = useIsCompact();
     if (!device) return null;
+    const isFullWidth = isCompact || device.name.length > MAX_HALF_WIDTH_NAME_LENGTH;
     const { icon, color, label } = getDeviceAppearance(device, invertColours);
 
     return (
-        <Card role="group" aria-label={device.name} style={styles.tile}>
+        <Card
+            role="group"
+            aria-label={device.name}
+            style={[styles.tile, isFullWidth && styles.fullWidth]}
+        >
             <View style={styles.state}>
                 <Touchable
                     aria-label={`${device.name}, ${label}`}
@@ -30,9 +40,7 @@ function DeviceTile({ siteId, deviceId }) {
                 >
                     <IconBadge icon={icon} color={color} />
                     <View style={styles.text}>
-                        <StyledText variant="bodyStrong" numberOfLines={3}>
-                            {device.name}
-                        </StyledText>
+                        <StyledText variant="bodyStrong">{device.name}</StyledText>
                         <StyledText variant="captionStrong" color={color}>
                             {label}
                         </StyledText>
@@ -48,8 +56,10 @@ function DeviceTile({ siteId, deviceId }) {
 export default memo(DeviceTile);
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, justifyContent: 'space-between', gap: 10, padding: 11 },
+    // Two tiles fit a row and grow to fill it, as does a tile without a neighbour.
+    tile: { width: '40%', flexGrow: 1, justifyContent: 'space-between', gap: 10, padding: 11 },
+    fullWidth: { width: '100%' },
     state: { gap: 6 },
-    summary: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
-    text: { flex: 1 },
+    summary: { minHeight: TOUCH_TARGET, flexDirection: 'row', gap: 10, paddingVertical: 2 },
+    text: { flex: 1, paddingTop: 1 },
 });

@@ -10,6 +10,8 @@ import ProblemRemedy from './ProblemRemedy';
 
 export default function ExpandedProblem({ site, problem }) {
     const now = useNow();
+    const sinceText = formatPastTime(problem.since, site.timeZone, now);
+    const isTimeInTitle = problem.message.endsWith(sinceText);
     return (
         <Notice
             title={problem.message}
@@ -17,9 +19,13 @@ export default function ExpandedProblem({ site, problem }) {
             {...getProblemAppearance(problem.kind)}
         >
             <View style={styles.footer}>
-                <StyledText variant="caption" color={COLORS.secondaryText} style={styles.since}>
-                    {`Since ${formatPastTime(problem.since, site.timeZone, now)}`}
-                </StyledText>
+                {!isTimeInTitle && (
+                    <StyledText
+                        variant="caption"
+                        color={COLORS.secondaryText}
+                        style={styles.since}
+                    >{`Since ${sinceText}`}</StyledText>
+                )}
                 <ProblemRemedy site={site} problem={problem} style={styles.remedy} />
             </View>
         </Notice>

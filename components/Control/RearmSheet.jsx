@@ -24,7 +24,7 @@ export default function RearmSheet({ visible, site, onClose }) {
         <OptionSheet
             visible={visible}
             title="Automatic re-arm"
-            subtitle="For a visit while the schedule has the site armed"
+            subtitle="For visits during armed hours"
             options={OPTIONS}
             value={site.rearmDelayMinutes}
             onChange={handleChange}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { LOW_BATTERY_PERCENT } from '../../constants/devices';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { capitalize } from '../../utils/text';
 import { formatAge } from '../../utils/time';
@@ -26,11 +27,12 @@ function describeSignal(signalStrength) {
 }
 
 function Reading({ label, icon, value, color = COLORS.actionText }) {
+    const isCompact = useIsCompact();
     return (
         <Card
             accessible
             aria-label={`${label}: ${value === NO_READING ? 'not reported' : value}`}
-            style={styles.reading}
+            style={[styles.reading, !isCompact && styles.equalWidth]}
         >
             <Icon name={icon} color={color} style={styles.icon} />
             <StyledText variant="rowTitle">{value}</StyledText>
@@ -62,5 +64,6 @@ export default function DeviceReadings({ device }) {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: 8 },
     reading: { flexGrow: 1, flexShrink: 1, padding: 12, gap: 1 },
+    equalWidth: { flexBasis: 0 },
     icon: { marginBottom: 6 },
 });

@@ -67,7 +67,11 @@ export default function LockSlider({ lockName, isSmall = false, disabled = false
                         disabled={disabled}
                         pressedScale={1}
                         onPress={handlePress}
-                        style={[styles.track, { height: thumbSize, paddingLeft: thumbSize }]}
+                        style={[
+                            styles.track,
+                            !isSmall && styles.largeTrack,
+                            { height: thumbSize, paddingLeft: thumbSize },
+                        ]}
                     >
                         <Animated.View style={labelStyle}>
                             <StyledText
@@ -95,7 +99,7 @@ export default function LockSlider({ lockName, isSmall = false, disabled = false
             <ConfirmDialog
                 visible={isConfirming && !disabled}
                 title={`Open ${lockName}?`}
-                message="It unlocks straight away, and the feed records your name."
+                message="It unlocks straight away, and your name appears in Events."
                 confirmLabel="Open"
                 onConfirm={handleConfirm}
                 onClose={() => setIsConfirming(false)}
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
         borderColor: COLORS.border,
         backgroundColor: COLORS.screen,
     },
+    largeTrack: { backgroundColor: COLORS.card },
     thumb: {
         position: 'absolute',
         left: -1,

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectAreDevicesLoaded } from '../../store/devices/slice';
 import EmptyState from '../EmptyState';
+import GoBackButton from '../GoBackButton';
 import Screen from '../Screen';
 import ScrollContent from '../ScrollContent';
 import StackHeader from '../StackHeader';
@@ -16,7 +17,9 @@ export default function MissingDeviceScreen({ site }) {
                         icon="link-variant-off"
                         title="This device was deleted"
                         message="Its history is still in Events."
-                    />
+                    >
+                        <GoBackButton />
+                    </EmptyState>
                 ) : (
                     <DevicePlaceholder siteId={site.id} subject="the device" />
                 )}

@@ -16,7 +16,7 @@ import EventRow from './EventRow';
 // Past this scroll offset, new events are deferred so that the visible rows do not move.
 const DEFERRAL_SCROLL_OFFSET = 40;
 
-export default function EventList({ filter, header, hasTabBar = false }) {
+export default function EventList({ filter, header, hasDeviceNames = true, hasTabBar = false }) {
     const feed = useFeed(filter);
     const store = useStore();
     const now = useNow();
@@ -54,6 +54,7 @@ export default function EventList({ filter, header, hasTabBar = false }) {
                 <EventRow
                     event={event}
                     hasSiteName={!filter.siteId}
+                    hasDeviceName={hasDeviceNames}
                     isFirst={isFirst}
                     isLast={isLast}
                 />

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { shallowEqual, useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
@@ -8,7 +8,7 @@ import { describeEvent } from '../../utils/events/describeEvent';
 import { joinParts } from '../../utils/text';
 import { formatForeignTimeZone, formatTime } from '../../utils/time';
 import GroupItem from '../GroupItem';
-import Row from '../Row';
+import IconBadge from '../IconBadge';
 import StyledText from '../StyledText';
 
 const NEW_EVENT_AGE_MS = 5000;
@@ -18,17 +18,12 @@ function selectSiteAppearance(state, siteId) {
     return site && { name: site.name, timeZone: site.timeZone, invertColours: site.invertColours };
 }
 
-function EventRow({ event, hasSiteName, isFirst, isLast }) {
+function EventRow({ event, hasSiteName, hasDeviceName, isFirst, isLast }) {
     const site = useSelector((state) => selectSiteAppearance(state, event.siteId), shallowEqual);
     const [isNew] = useState(() => Date.now() - new Date(event.at) < NEW_EVENT_AGE_MS);
     if (!site) return null;
 
-    const { title, cause, note, icon, color } = describeEvent(event, site);
-    const time = (
-        <StyledText variant="caption" color={COLORS.secondaryText} isTabular style={styles.time}>
-            {formatTime(event.at, site.timeZone)}
-        </StyledText>
-    );
+    const { title, shortTitle = title, cause, note, icon, color } = describeEvent(event, site);
     const subtitle = joinParts(
         cause,
         hasSiteName && site.name,
@@ -37,22 +32,33 @@ function EventRow({ event, hasSiteName, isFirst, isLast }) {
 
     return (
         <GroupItem isFirst={isFirst} isLast={isLast}>
-            <Animated.View entering={isNew ? FadeInUp : undefined}>
-                <Row
-                    accessible
-                    role="listitem"
-                    icon={icon}
-                    iconColor={color}
-                    title={title}
-                    subtitle={subtitle}
-                    trailing={time}
-                >
+            <Animated.View
+                accessible
+                role="listitem"
+                entering={isNew ? FadeInUp : undefined}
+                style={styles.row}
+            >
+                <IconBadge icon={icon} color={color} />
+                <View style={styles.text}>
+                    <View style={styles.titleRow}>
+                        <StyledText variant="rowTitle" style={styles.title}>
+                            {hasDeviceName ? title : shortTitle}
+                        </StyledText>
+                        <StyledText variant="caption" color={COLORS.secondaryText} isTabular>
+                            {formatTime(event.at, site.timeZone)}
+                        </StyledText>
+                    </View>
+                    {subtitle !== '' && (
+                        <StyledText variant="caption" color={COLORS.secondaryText}>
+                            {subtitle}
+                        </StyledText>
+                    )}
                     {Boolean(note) && (
                         <StyledText variant="caption" color={color}>
                             {note}
                         </StyledText>
                     )}
-                </Row>
+                </View>
             </Animated.View>
         </GroupItem>
     );
@@ -61,5 +67,8 @@ function EventRow({ event, hasSiteName, isFirst, isLast }) {
 export default memo(EventRow);
 
 const styles = StyleSheet.create({
-    time: { alignSelf: 'flex-start', marginTop: 2 },
+    row: { flexDirection: 'row', gap: 12, paddingVertical: 12 },
+    text: { flex: 1, justifyContent: 'center', gap: 1 },
+    titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+    title: { flex: 1 },
 });

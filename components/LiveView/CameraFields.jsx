@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { GAP } from '../../constants/layout';
 import { splitCameraAddress, validateCameraAddress } from '../../utils/cameraForm';
+import FieldGroupLabel from '../FieldGroupLabel';
 import InlineMessage from '../InlineMessage';
-import SectionLabel from '../SectionLabel';
 import TextField from '../TextField';
 
 // The phone must neither correct these nor offer the member's own sign-in for them.
@@ -23,9 +21,8 @@ export default function CameraFields({ form, hasSavedCredentials }) {
 
     return (
         <>
-            <View style={styles.heading}>
-                <SectionLabel isFlush>Camera (optional)</SectionLabel>
-            </View>
+            <FieldGroupLabel>Camera (optional)</FieldGroupLabel>
+
             <TextField
                 control={form.control}
                 name="rtspUrl"
@@ -45,7 +42,3 @@ export default function CameraFields({ form, hasSavedCredentials }) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    heading: { marginTop: GAP },
-});

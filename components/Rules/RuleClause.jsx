@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { createDeviceOption } from '../../utils/deviceOptions';
 import ChipGroup from '../ChipGroup';
 import FieldError from '../FieldError';
-import SectionLabel from '../SectionLabel';
+import FieldGroupLabel from '../FieldGroupLabel';
 import SelectField from '../SelectField';
 
 /**
@@ -29,7 +29,7 @@ export default function RuleClause({ control, clause, devices }) {
 
     return (
         <>
-            <SectionLabel isFlush>{title}</SectionLabel>
+            <FieldGroupLabel>{title}</FieldGroupLabel>
             <SelectField
                 label={deviceLabel}
                 searchLabel="Search devices"

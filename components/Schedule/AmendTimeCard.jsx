@@ -1,9 +1,10 @@
 import moment from 'moment-timezone';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { COLORS } from '../../constants/colors';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useServices } from '../../hooks/useServices';
+import { preventLineBreaks } from '../../utils/text';
 import { formatDateTime, formatTime } from '../../utils/time';
 import Card from '../Card';
 import Chip from '../Chip';
@@ -51,7 +52,12 @@ export default function AmendTimeCard({
         <Card style={[styles.card, isInvalid && fieldStyles.invalid]}>
             <StyledText variant="caption" color={COLORS.secondaryText} isCentered>
                 {localValue.format('dddd D MMMM')}
-                {value !== nextEvent.originalAt && ` · was ${originalText}`}
+                {value !== nextEvent.originalAt && (
+                    <>
+                        {' · was '}
+                        <Text style={styles.originalTime}>{preventLineBreaks(originalText)}</Text>
+                    </>
+                )}
             </StyledText>
             <StyledText variant="display" isCentered isTabular>
                 {formatTime(value, timeZone)}
@@ -81,6 +87,7 @@ export default function AmendTimeCard({
 
 const styles = StyleSheet.create({
     card: { gap: 2, paddingHorizontal: 8, paddingBottom: 12 },
+    originalTime: { textDecorationLine: 'line-through' },
     shifts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 7 },
     compactChip: { width: '45%' },
 });

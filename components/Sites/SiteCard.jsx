@@ -32,7 +32,7 @@ function SiteCard({ siteId }) {
         >
             <View style={styles.row}>
                 {!isCompact && <IconBadge icon={icon} color={color} />}
-                <StyledText variant="subtitle" numberOfLines={3} style={styles.name}>
+                <StyledText variant="subtitle" style={styles.name}>
                     {site.name}
                 </StyledText>
                 <Badge label={label} color={color} />

@@ -30,7 +30,7 @@ export default function SiteForm({ site, onSubmit, children }) {
                 name="name"
                 rules={NAME_RULES}
                 label="Name"
-                placeholder="North yard"
+                placeholder="For example, North yard"
                 autoCapitalize="words"
             />
             <TimeZoneField control={form.control} />

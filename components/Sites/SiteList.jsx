@@ -46,7 +46,7 @@ export default function SiteList() {
 
     const header = (
         <View style={styles.header}>
-            <SiteSummary />
+            {siteCount > 1 && <SiteSummary />}
             {(siteCount > MAX_UNSEARCHABLE_SITE_COUNT || query !== '') && (
                 <SearchField label="Search sites" value={query} onChange={setQuery} />
             )}

@@ -12,8 +12,7 @@ const MAX_SEGMENT_COUNT = 12;
 const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
 
 function describeArmedSites({ siteCount, armedCount }) {
-    const noun = siteCount === 1 ? 'site' : 'sites';
-    return `${NUMBER_FORMAT.format(armedCount)} of ${NUMBER_FORMAT.format(siteCount)} ${noun} armed`;
+    return `${NUMBER_FORMAT.format(armedCount)} of ${NUMBER_FORMAT.format(siteCount)} sites armed`;
 }
 
 /** One segment for each site. With more sites than fit, one for each state, in proportion. */

@@ -8,9 +8,9 @@ import { isLock } from '../../utils/devices';
 import { canManageLevel } from '../../utils/members';
 import DevicePlaceholder from '../Devices/DevicePlaceholder';
 import FieldError from '../FieldError';
+import FieldGroupLabel from '../FieldGroupLabel';
 import InlineMessage from '../InlineMessage';
 import RowGroup from '../RowGroup';
-import SectionLabel from '../SectionLabel';
 import SegmentedControl from '../SegmentedControl';
 import ToggleRow from '../ToggleRow';
 
@@ -30,7 +30,7 @@ function KeyholderFields({ control, siteId }) {
 
     return (
         <>
-            <SectionLabel isFlush>Allowed to</SectionLabel>
+            <FieldGroupLabel>Allowed to</FieldGroupLabel>
             <RowGroup>
                 <ToggleRow
                     icon="shield-check-outline"

@@ -63,9 +63,10 @@ export default function InvitationSheet({ visible, site, invitation, onClose }) 
             />
             <DeleteButton
                 label="Cancel invitation"
-                title="Withdraw this invitation?"
+                title="Cancel this invitation?"
                 message={`${invitation.email} will not be able to join ${site.name}.`}
-                confirmLabel="Withdraw"
+                confirmLabel="Yes, cancel it"
+                cancelLabel="Keep it"
                 onConfirm={() => runAndClose(cancelInvitation(ids), 'Invitation cancelled')}
             />
         </Sheet>

@@ -12,10 +12,14 @@ import Sheet from '../Sheet';
 import SubmitButton from '../SubmitButton';
 import AccessFields from './AccessFields';
 
+// A longer name would wrap the button's label.
+const MAX_LABEL_NAME_LENGTH = 14;
+
 function RemoveMemberButton({ site, member, revocations, onRemove }) {
     const runAction = useApiAction();
     const [removeMember] = useRemoveMemberMutation();
     const { isSelf, displayName } = member;
+    const siteLabel = site.name.length > MAX_LABEL_NAME_LENGTH ? 'this site' : site.name;
 
     async function handleConfirm() {
         const request = removeMember({ siteId: site.id, memberId: member.id });
@@ -26,7 +30,7 @@ function RemoveMemberButton({ site, member, revocations, onRemove }) {
 
     return (
         <DeleteButton
-            label={isSelf ? `Leave ${site.name}` : `Remove from ${site.name}`}
+            label={isSelf ? `Leave ${siteLabel}` : `Remove from ${siteLabel}`}
             title={isSelf ? `Leave ${site.name}?` : `Remove ${displayName}?`}
             message={`${isSelf ? 'You' : 'They'} lose access straight away. ${revocations || 'No access codes are affected.'}`}
             confirmLabel={isSelf ? 'Leave' : 'Remove'}

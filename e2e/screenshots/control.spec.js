@@ -60,7 +60,8 @@ test('control with two recorders', async ({ phone, stack }) => {
     await expect(phone.getHeading('1 of 2 armed')).toBeVisible();
     await captureScreen(phone, 'control-mixed');
 
-    await phone.getButton('South CCTV, Disarmed').scrollIntoViewIfNeeded();
+    await phone.getButton('South CCTV, Disarmed').hover();
+    await phone.page.mouse.wheel(0, 2000);
     await captureScreen(phone, 'control-recorders');
 });
 

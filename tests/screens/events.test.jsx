@@ -46,7 +46,7 @@ test('a row shows the event, who caused it, the site and the time', async () => 
     ]);
 
     expect(screen.getByRole('listitem')).toHaveTextContent(
-        /Main gate opened.*Test Keyholder · Yard A.*18:05/,
+        /Main gate opened.*18:05.*Test Keyholder · Yard A/,
     );
 });
 

@@ -49,7 +49,7 @@ test('a cancelled invitation leaves the list', async () => {
     await press(/sam@example.com/);
     await press('Cancel invitation');
 
-    await press('Withdraw');
+    await press('Yes, cancel it');
 
     await waitFor(() => expect(screen.queryByText('Invited')).toBeNull());
 });

@@ -17,7 +17,8 @@ const DESCRIBER_BY_KIND = {
 };
 
 /**
- * Returns `{ title, cause, note, icon, color }`. A kind from a newer server gets the defaults.
+ * Returns `{ title, shortTitle?, cause, note, icon, color }`, where `shortTitle` omits the device's
+ * name. A kind from a newer server gets the defaults.
  * @param {import('../../services/apiSchema').components['schemas']['Event']} event
  */
 export function describeEvent(event, site) {

@@ -2,6 +2,7 @@ import { COLORS } from '../../constants/colors';
 import { TIMEOUT_MESSAGE } from '../../constants/devices';
 import { resolveStateColor } from '../colors';
 import { describeFailedAction, getDeviceIcon } from '../devices';
+import { capitalize } from '../text';
 import { STATE_CHANGE_PHRASES } from './describeCause';
 
 function describeUnsuccessfulCommand({ deviceName, details }) {
@@ -16,6 +17,7 @@ function describeUnsuccessfulCommand({ deviceName, details }) {
 export const DEVICE_EVENTS = {
     stateChanged: ({ deviceName, deviceType, details }, site) => ({
         title: `${deviceName} ${STATE_CHANGE_PHRASES[details.state]}`,
+        shortTitle: capitalize(STATE_CHANGE_PHRASES[details.state]),
         note: details.faultType && `Reported as ${details.faultType}`,
         icon: getDeviceIcon(deviceType, details.state),
         color: resolveStateColor(details.state, site.invertColours),

@@ -7,12 +7,12 @@ import NotPermittedScreen from '../../../components/NotPermittedScreen';
 import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { useSite } from '../../../hooks/useSite';
+import { useZoneSubtitle } from '../../../hooks/useZoneSubtitle';
 import { selectIsOnline } from '../../../store/connection/slice';
-import { joinParts } from '../../../utils/text';
-import { formatTimeZone } from '../../../utils/time';
 
 export default function AccessCodesScreen() {
     const site = useSite();
+    const subtitle = useZoneSubtitle(site);
     const isOnline = useSelector(selectIsOnline);
     const [isGenerating, setIsGenerating] = useState(false);
     if (!site.permissions.canManageAccessCodes) {
@@ -23,7 +23,7 @@ export default function AccessCodesScreen() {
     const header = (
         <StackHeader
             title="Access codes"
-            subtitle={joinParts(site.name, formatTimeZone(site.timeZone))}
+            subtitle={subtitle}
             action={
                 <IconButton
                     icon="plus"

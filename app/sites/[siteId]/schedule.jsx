@@ -5,17 +5,16 @@ import Screen from '../../../components/Screen';
 import StackHeader from '../../../components/StackHeader';
 import { useItemSheet } from '../../../hooks/useItemSheet';
 import { useSite } from '../../../hooks/useSite';
-import { joinParts } from '../../../utils/text';
-import { formatTimeZone } from '../../../utils/time';
+import { useZoneSubtitle } from '../../../hooks/useZoneSubtitle';
 
 export default function ScheduleScreen() {
     const site = useSite();
+    const subtitle = useZoneSubtitle(site);
     const sheet = useItemSheet();
     const handleAdd = () => sheet.open(null);
     const addButton = site.permissions.canEditSchedule && (
         <IconButton icon="plus" label="Add entry" onPress={handleAdd} />
     );
-    const subtitle = joinParts(site.name, formatTimeZone(site.timeZone));
 
     return (
         <Screen header={<StackHeader title="Schedule" subtitle={subtitle} action={addButton} />}>

@@ -36,6 +36,7 @@ export default function DeviceScreen() {
         >
             <EventList
                 filter={{ siteId: site.id, deviceId }}
+                hasDeviceNames={false}
                 header={<DeviceOverview site={site} device={device} />}
             />
             <EditDeviceSheet
