@@ -11,6 +11,7 @@ export default function Chip({
     label,
     icon,
     trailingIcon,
+    maxLineCount,
     isSelected = false,
     role = 'radio',
     style,
@@ -30,7 +31,7 @@ export default function Chip({
                 <StyledText
                     variant="captionStrong"
                     color={color}
-                    numberOfLines={1}
+                    numberOfLines={maxLineCount}
                     style={styles.label}
                 >
                     {label}
@@ -56,7 +57,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: 6,
         paddingHorizontal: 13,
-        borderRadius: RADII.capsule,
+        paddingVertical: 6,
+        borderRadius: RADII.card,
         borderWidth: 1,
         borderColor: COLORS.border,
         backgroundColor: COLORS.control,

@@ -9,6 +9,6 @@ export const TAB_DISC_SIZE = 74;
 export const KEYBOARD_CLEARANCE = 96;
 export const DISABLED_OPACITY = 0.45;
 /** Below this window width, side-by-side content stacks. */
-export const COMPACT_WIDTH = 360;
+export const COMPACT_WIDTH = 375;
 
 export const RADII = { badge: 13, field: 14, card: 20, sheet: 28, capsule: 999 };

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
         borderTopWidth: 1,
         borderTopColor: COLORS.divider,
     },
-    lastUse: { flex: 1 },
+    lastUse: { flex: 1, paddingVertical: 8 },
 });

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/layout';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { formatPeriodBoundary, movePeriodStart, VALIDITY_PRESETS } from '../../utils/accessCodes';
+import { joinParts } from '../../utils/text';
+import { formatForeignTimeZone } from '../../utils/time';
 import ChipGroup from '../ChipGroup';
 import DateTimeField from '../DateTimeField';
 import FieldError from '../FieldError';
@@ -42,7 +44,9 @@ export default function ValidityField({ preset, period, errorMessage, timeZone, 
 
     return (
         <View style={styles.field}>
-            <SectionLabel isFlush>Valid</SectionLabel>
+            <SectionLabel isFlush>
+                {joinParts('Valid', formatForeignTimeZone(period.validFrom, timeZone))}
+            </SectionLabel>
             <ChipGroup
                 label="Valid"
                 options={isCompact ? PRESET_OPTIONS : [...PRESET_OPTIONS, CUSTOM_OPTION]}

@@ -20,6 +20,7 @@ import RearmLine from './RearmLine';
 const TRANSITIONAL_STATE_BY_ACTION = { arm: 'arming', disarm: 'disarming' };
 // A longer state label does not fit beside the ring at headline size.
 const MAX_HEADLINE_LENGTH = 10;
+const MAX_COMPACT_HEADLINE_LENGTH = 8;
 
 export default function CctvCard({ site: reportedSite }) {
     const requestedAction = useSelector((state) => selectRequestedAction(state, reportedSite.id));
@@ -28,6 +29,7 @@ export default function CctvCard({ site: reportedSite }) {
     const { icon, color, label } = getCctvAppearance(site);
     const borderStyle = useColorFade('borderColor', addAlpha(color, 0.3));
     const isCompact = useIsCompact();
+    const maxHeadlineLength = isCompact ? MAX_COMPACT_HEADLINE_LENGTH : MAX_HEADLINE_LENGTH;
 
     return (
         <Animated.View style={[styles.card, borderStyle]}>
@@ -45,9 +47,7 @@ export default function CctvCard({ site: reportedSite }) {
                     </StyledText>
                     <StyledText
                         role="heading"
-                        variant={
-                            isCompact || label.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'
-                        }
+                        variant={label.length > maxHeadlineLength ? 'title' : 'headline'}
                         color={color}
                         numberOfLines={1}
                         adjustsFontSizeToFit

@@ -14,15 +14,23 @@ import IconBadge from '../IconBadge';
 import StyledText from '../StyledText';
 import Touchable from '../Touchable';
 
-// A longer name takes a whole row, because a lock must never be opened by a truncated name.
+// In half a row, a longer name would take three lines, and a longer word would be split.
 const MAX_HALF_WIDTH_NAME_LENGTH = 20;
+const MAX_HALF_WIDTH_WORD_LENGTH = 11;
+
+function fitsHalfWidth(name) {
+    return (
+        name.length <= MAX_HALF_WIDTH_NAME_LENGTH &&
+        name.split(' ').every((word) => word.length <= MAX_HALF_WIDTH_WORD_LENGTH)
+    );
+}
 
 function DeviceTile({ siteId, deviceId }) {
     const device = useSelector((state) => selectDevice(state, siteId, deviceId));
     const invertColours = useSelector((state) => selectSite(state, siteId)?.invertColours);
     const isCompact = useIsCompact();
     if (!device) return null;
-    const isFullWidth = isCompact || device.name.length > MAX_HALF_WIDTH_NAME_LENGTH;
+    const isFullWidth = isCompact || !fitsHalfWidth(device.name);
     const { icon, color, label } = getDeviceAppearance(device, invertColours);
 
     return (

@@ -62,8 +62,8 @@ export default function DeviceReadings({ device }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: 8 },
-    reading: { flexGrow: 1, flexShrink: 1, padding: 12, gap: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    reading: { flexGrow: 1, padding: 12, gap: 1 },
     equalWidth: { flexBasis: 0 },
     icon: { marginBottom: 6 },
 });

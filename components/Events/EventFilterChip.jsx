@@ -8,6 +8,7 @@ export default function EventFilterChip({ name, allLabel, selectedLabel, onPress
             role="button"
             label={label}
             aria-label={`${name}: ${label}`}
+            maxLineCount={1}
             trailingIcon="chevron-down"
             isSelected={selectedLabel !== undefined}
             onPress={onPress}

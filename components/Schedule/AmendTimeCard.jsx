@@ -86,8 +86,8 @@ export default function AmendTimeCard({
 }
 
 const styles = StyleSheet.create({
-    card: { gap: 2, paddingHorizontal: 8, paddingBottom: 12 },
+    card: { gap: 2, paddingHorizontal: 6, paddingBottom: 12 },
     originalTime: { textDecorationLine: 'line-through' },
-    shifts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 7 },
+    shifts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 5 },
     compactChip: { width: '45%' },
 });

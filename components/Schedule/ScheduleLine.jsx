@@ -25,6 +25,6 @@ export default function ScheduleLine({
 
 const styles = StyleSheet.create({
     line: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 8 },
-    text: { flex: 1 },
+    text: { flex: 1, paddingVertical: 6 },
     button: { alignItems: 'flex-end' },
 });

@@ -32,10 +32,12 @@ function SiteCard({ siteId }) {
         >
             <View style={styles.row}>
                 {!isCompact && <IconBadge icon={icon} color={color} />}
-                <StyledText variant="subtitle" style={styles.name}>
-                    {site.name}
-                </StyledText>
-                <Badge label={label} color={color} />
+                <View style={styles.title}>
+                    <StyledText variant="subtitle" style={styles.name}>
+                        {site.name}
+                    </StyledText>
+                    <Badge label={label} color={color} />
+                </View>
             </View>
             {hasProblem && <ProblemSummary problems={site.problems} />}
             <View style={styles.row}>
@@ -56,5 +58,14 @@ const styles = StyleSheet.create({
     card: { gap: 12 },
     problemCard: { borderColor: addAlpha(COLORS.warning, 0.4) },
     row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    name: { flex: 1, minWidth: 0 },
+    // The badge wraps below a name that needs the whole width.
+    title: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: 6,
+    },
+    name: { flexShrink: 1 },
 });

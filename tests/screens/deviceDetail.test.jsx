@@ -11,7 +11,9 @@ async function openDeviceDetail({ level, deviceFields = [{}], handlers } = {}) {
         path: `/sites/${site.id}/devices/${device.id}`,
         sites: [site],
         devices,
-        events: devices.map((eventDevice) => buildEvent(eventDevice)),
+        events: devices.map((eventDevice) =>
+            buildEvent(eventDevice, { details: { state: eventDevice.state } }),
+        ),
         handlers,
     });
     return { ...app, device };
@@ -27,7 +29,9 @@ test.each(['Battery: 82%', 'Signal: Strong', 'Last seen: Just now'])(
 );
 
 test("the history lists only this device's events", async () => {
-    await openDeviceDetail({ deviceFields: [{}, { name: 'Rear gate' }] });
+    await openDeviceDetail({
+        deviceFields: [{ state: 'closed' }, { name: 'Rear gate', state: 'open' }],
+    });
 
     expect(await screen.findByRole('listitem')).toHaveTextContent(/Closed/);
 });

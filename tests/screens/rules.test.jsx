@@ -154,6 +154,14 @@ test('deleting the last rule shows the empty state', async () => {
     expect(await screen.findByText('No rules yet')).toBeOnTheScreen();
 });
 
+test('a manager who reaches the rules can go back to Control', async () => {
+    await openRules({ level: 'manager' });
+
+    await press('Go back');
+
+    expect(await screen.findByRole('button', { name: 'Site menu' })).toBeOnTheScreen();
+});
+
 test('a manager cannot open the rules', async () => {
     await openRules({ level: 'manager' });
 

@@ -41,6 +41,14 @@ test('an entrance that is not reporting is not counted as closed', async () => {
     expect(await findSiteRow('Yard A')).toHaveTextContent(/1 entrance unknown/);
 });
 
+test('a single site has no summary', async () => {
+    const { backend } = await renderApp({ sites: buildArmedSites(1) });
+
+    await screen.findByText(backend.sites[0].name);
+
+    expect(screen.queryByText(/1 of 1/)).toBeNull();
+});
+
 test('the list counts only the sites that are confirmed armed', async () => {
     const sites = buildArmedSites(40);
     sites[0].cctvState = 'unknown';
