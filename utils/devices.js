@@ -10,10 +10,12 @@ export function getDeviceIcon(type, state) {
     return DEVICE_TYPES[type].icons[state] ?? DEVICE_TYPES[type].icon;
 }
 
-/** An offline device is grey whatever it last reported. */
+/** A device whose state can be out of date is grey, whatever it last reported. */
 export function getDeviceAppearance(device, invertColours) {
     const icon = getDeviceIcon(device.type, device.state);
     if (device.isOffline) return { icon, color: resolveStateColor('unknown'), label: 'Offline' };
+    if (device.isStateStale)
+        return { icon, color: resolveStateColor('unknown'), label: STATE_LABELS.unknown };
     return {
         icon,
         color: resolveStateColor(device.state, invertColours),

@@ -117,6 +117,12 @@ test.each([
     expect(await screen.findByText('Closed')).toHaveStyle({ color: expectedColor });
 });
 
+test('a device whose reports were skipped reads Unknown', async () => {
+    await openSite({ deviceFields: [{ state: 'closed', isStateStale: true }] });
+
+    expect(await screen.findByRole('button', { name: 'Main gate, Unknown' })).toBeOnTheScreen();
+});
+
 test('an offline device shows its last state and its age', async () => {
     const lastSeen = new Date(Date.now() - 2.5 * 3_600_000).toISOString();
 

@@ -115,6 +115,7 @@ export function buildDevice(site, fields) {
         signalStrength: 75,
         lastSeen: getNowText(),
         isOffline: false,
+        isStateStale: false,
         pending: false,
         pendingAction: null,
         stateVersion: 1,

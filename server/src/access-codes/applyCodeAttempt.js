@@ -8,6 +8,8 @@ import { getCodeStatus } from './codeStatus.js';
 import { readKeypadState, recordAttempt } from './keypadAttempts.js';
 
 const MAX_ATTEMPT_AGE_MS = 10 * SECOND_MS;
+// An `open` that is unanswered for longer may never have reached the lock.
+export const LOCK_RESPONSE_TIME_MS = 5 * SECOND_MS;
 const REJECTION_REASON_BY_STATUS = { upcoming: 'early', expired: 'expired', revoked: 'revoked' };
 
 const createCodeCause = (accessCode) => createCause('code', { codeLabel: accessCode.label });
@@ -31,12 +33,20 @@ function rejectCode(transaction, lock, { accessCode, reason }) {
     });
 }
 
+function isOpening({ pendingCommand }, now) {
+    return (
+        pendingCommand?.action === 'open' &&
+        now - new Date(pendingCommand.createdAt) < LOCK_RESPONSE_TIME_MS
+    );
+}
+
 async function acceptCode(transaction, lock, accessCode) {
     await queryRow(transaction.client, 'UPDATE access_codes SET last_used_at = $2 WHERE id = $1', [
         accessCode.id,
         transaction.now,
     ]);
-    // A pending `open` is superseded too, because the lock may never have received it.
+    // Superseding the pending `open` would record a failure for a lock that is opening.
+    if (isOpening(lock, transaction.now)) return;
     sendCommand(transaction, lock, { action: 'open', cause: createCodeCause(accessCode) });
 }
 

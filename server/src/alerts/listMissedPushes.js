@@ -1,24 +1,25 @@
-import { MAX_UNACKNOWLEDGED_ALERTS } from './listAlerts.js';
+import { createAjv } from '../createAjv.js';
+import { instantSchema } from '../schemas.js';
+import { ALERT_TYPES } from './alertTypes.js';
 import { getPreferences } from './preferences.js';
-import { findMemberAlerts } from './queries.js';
+import { findLatestRepeats } from './queries.js';
 import { serializeAlert } from './serializeAlert.js';
 
-export const MAX_MISSED_PUSH_COUNT = 10;
+export const MAX_MISSED_PUSH_COUNT = 20;
+
+const validateInstant = createAjv().compile(instantSchema);
 
 /**
- * Returns the user's newest unacknowledged alerts of subscribed types, oldest first.
- * @param since An ISO 8601 instant. Earlier alerts are omitted, and all are if it is not valid.
+ * Returns the user's unacknowledged alerts of subscribed types, without repeats, oldest first.
+ * @param alertsSince An ISO 8601 instant. Earlier alerts are omitted, and all are if it is invalid.
  */
-export async function listMissedPushes(pool, user, since) {
-    if (typeof since !== 'string') return [];
+export async function listMissedPushes(pool, user, alertsSince) {
+    if (!validateInstant(alertsSince)) return [];
     const preferences = getPreferences(user);
-    const alerts = await findMemberAlerts(pool, user.id, {
-        isAcknowledged: false,
-        limit: MAX_UNACKNOWLEDGED_ALERTS,
+    const alerts = await findLatestRepeats(pool, user.id, {
+        types: ALERT_TYPES.filter((type) => preferences[type]),
+        createdFrom: new Date(alertsSince),
+        limit: MAX_MISSED_PUSH_COUNT,
     });
-    return alerts
-        .filter(({ type, createdAt }) => preferences[type] && createdAt >= new Date(since))
-        .slice(0, MAX_MISSED_PUSH_COUNT)
-        .reverse()
-        .map((alert) => serializeAlert(alert));
+    return alerts.reverse().map((alert) => serializeAlert(alert));
 }

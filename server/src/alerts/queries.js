@@ -28,6 +28,21 @@ export function findMemberAlerts(database, userId, { isAcknowledged, limit }) {
     );
 }
 
+/** Returns the latest unacknowledged repeat of each alert of `types`, the newest first. */
+export function findLatestRepeats(database, userId, { types, createdFrom, limit }) {
+    return queryRows(
+        database,
+        `SELECT * FROM (
+            SELECT DISTINCT ON (alerts.site_id, alerts.kind, alerts.device_id)
+                alerts.*, sites.name AS site_name ${MEMBER_ALERTS_SQL}
+            AND alerts.acknowledged_at IS NULL AND alerts.type = ANY ($2) AND alerts.created_at >= $3
+            ORDER BY alerts.site_id, alerts.kind, alerts.device_id, alerts.sequence_number DESC
+         ) AS latest_alerts
+         ORDER BY sequence_number DESC LIMIT $4`,
+        [userId, types, createdFrom, limit],
+    );
+}
+
 export async function countUnacknowledgedAlerts(database, userId) {
     const { alertCount } = await queryRow(
         database,
@@ -50,22 +65,21 @@ export function findAlertRecipients(database, { siteId, recipientLevels, recipie
 }
 
 // Alerts are repeats of one another when these four values match.
-const REPEATED_ALERT_SQL = `site_id = $1 AND type = $2
+const REPEATED_ALERT_SQL = `site_id = $1 AND kind = $2
     AND device_id IS NOT DISTINCT FROM $3 AND recipient_user_id IS NOT DISTINCT FROM $4`;
 const getRepeatValues = (alert) => [
     alert.siteId,
-    alert.type,
+    alert.kind,
     alert.deviceId,
     alert.recipientUserId,
 ];
 
-/** `message` must match too, because one type can cover two conditions, such as jammed and forced. */
 export function findMailedRepeat(database, alert, createdAfter) {
     return queryRow(
         database,
         `SELECT id FROM alerts
-         WHERE ${REPEATED_ALERT_SQL} AND message = $5 AND is_mailed AND created_at > $6 LIMIT 1`,
-        [...getRepeatValues(alert), alert.message, createdAfter],
+         WHERE ${REPEATED_ALERT_SQL} AND is_mailed AND created_at > $5 LIMIT 1`,
+        [...getRepeatValues(alert), createdAfter],
     );
 }
 
@@ -87,12 +101,13 @@ export function saveAcknowledgement(database, alert) {
 export function insertAlert(database, alert) {
     return queryRow(
         database,
-        `INSERT INTO alerts (site_id, type, device_id, recipient_user_id, recipient_levels,
+        `INSERT INTO alerts (site_id, type, kind, device_id, recipient_user_id, recipient_levels,
                              message, is_mailed, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING *`,
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) RETURNING *`,
         [
             alert.siteId,
             alert.type,
+            alert.kind,
             alert.deviceId,
             alert.recipientUserId,
             alert.recipientLevels,

@@ -14,14 +14,17 @@ const acceptsMail = (user) => user.isEmailVerified && getPreferences(user).email
 /**
  * Stores an alert. Every recipient gets `alert:new`, and those subscribed to its `type` also get
  * `alert:push` and a mail.
- * @param message The text that members see, without the site's name.
+ * @param alertInput Its `message` is the text that members see, without the site's name. Its `kind`
+ * tells apart the conditions of one `type`.
  */
-export async function raiseAlert(transaction, { type, message, device, recipientUserId }) {
+export async function raiseAlert(transaction, alertInput) {
+    const { type, kind = type, message, device, recipientUserId } = alertInput;
     const { client, site, now } = transaction;
     const fields = {
         siteId: site.id,
         deviceId: device?.id,
         type,
+        kind,
         message,
         recipientUserId,
         recipientLevels: getRecipientLevels(type),

@@ -49,6 +49,10 @@ export const deviceSchema = {
         signalStrength: createNullableSchema(percentageSchema),
         lastSeen: createNullableSchema(instantSchema),
         isOffline: booleanSchema,
+        isStateStale: {
+            ...booleanSchema,
+            description: 'Reports were skipped, so `state` can be out of date.',
+        },
         pending: booleanSchema,
         pendingAction: createNullableSchema(actionSchema),
         stateVersion: integerSchema,

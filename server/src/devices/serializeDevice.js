@@ -14,6 +14,7 @@ export function serializeDevice(device, stateVersion = device.stateVersion) {
         signalStrength: device.signalStrength,
         lastSeen: device.lastSeen,
         isOffline: device.offlineSince !== null,
+        isStateStale: device.reportsLimitedUntil !== null,
         pending: device.pendingCommand !== null,
         pendingAction: device.pendingCommand?.action ?? null,
         stateVersion,

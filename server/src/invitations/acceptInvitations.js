@@ -16,12 +16,18 @@ async function acceptInvitation(transaction, invitationId, user) {
     await addMember(transaction, { user, access: invitation, cause: createManualCause(user) });
 }
 
+function ignoreDeletedSite(error) {
+    if (error.errorCode !== 'notFound') throw error;
+}
+
 /** Accepts every pending invitation to the user's address, if the provider has verified it. */
 export async function acceptInvitations(context, user) {
     if (!user.isEmailVerified) return;
     await lockEmailAddress(context.pool, user.email);
     const invitations = await findPendingInvitations(context.pool, user.email, context.getNow());
     for (const { id, siteId } of invitations) {
-        await changeSite(context, siteId, (transaction) => acceptInvitation(transaction, id, user));
+        await changeSite(context, siteId, (transaction) =>
+            acceptInvitation(transaction, id, user),
+        ).catch(ignoreDeletedSite);
     }
 }

@@ -52,6 +52,7 @@ async function raiseProblemAlert(transaction, check, { matches, state }) {
     newMatches.forEach(({ finding }) => Object.assign(finding, { isAlerted: true }));
     await raiseAlert(transaction, {
         type: check.alertType,
+        kind: check.kind,
         message: (check.describeAlert ?? check.describe)(devices, state),
         device: devices.length === 1 ? devices[0] : undefined,
     });

@@ -1,4 +1,5 @@
 import { requestState } from '../commands/sendCommand.js';
+import { isStateKnown } from '../devices/deviceTypes.js';
 import { clearReportLimit } from '../devices/reportLimit.js';
 import { updateDevice } from '../devices/siteDevices.js';
 import { addMilliseconds, SECOND_MS } from '../time.js';
@@ -6,8 +7,8 @@ import { addMilliseconds, SECOND_MS } from '../time.js';
 export const STATE_REQUEST_INTERVAL_MS = 30 * SECOND_MS;
 
 function requestSkippedState(transaction, device) {
-    // An offline device has an unknown state until it reports, so it needs no request.
-    if (device.offlineSince !== null) return clearReportLimit(transaction, device);
+    // A device that is offline or has never reported counts as unknown without the limit.
+    if (!isStateKnown(device)) return clearReportLimit(transaction, device);
     updateDevice(transaction, device, {
         reportsLimitedUntil: addMilliseconds(transaction.now, STATE_REQUEST_INTERVAL_MS),
         isStateRequested: true,

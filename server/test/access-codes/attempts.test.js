@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { LOCK_RESPONSE_TIME_MS } from '../../src/access-codes/applyCodeAttempt.js';
 import { HOUR_MS, SECOND_MS } from '../../src/time.js';
 import { pairDevice, readDevice, readEvents } from '../support/fixtures.js';
 import { useTestServer } from '../support/testServer.js';
@@ -97,10 +98,21 @@ test('a redelivered attempt does not reopen a lock that has closed since', async
     assert.deepEqual(await getLockActions(), ['open']);
 });
 
-test('a valid code is answered while an earlier open is still pending', async () => {
+test('a code typed again while the lock is opening sends no second command', async () => {
+    const { generateCode, enterCode, getLockActions } = await createLockedSite(server);
+    const { code } = await generateCode();
+    await enterCode(code);
+
+    await enterCode(code, getTimeAfterStart(SECOND_MS));
+
+    assert.deepEqual(await getLockActions(), ['open']);
+});
+
+test('a valid code replaces an open that the lock has not answered in time', async () => {
     const { site, lock, generateCode, enterCode, getLockActions } = await createLockedSite(server);
     const { code } = await generateCode();
     await site.admin.post(`${lock.path}/commands`, { action: 'open' });
+    await server.advanceTime(LOCK_RESPONSE_TIME_MS);
 
     await enterCode(code);
 

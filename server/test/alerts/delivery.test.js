@@ -140,6 +140,16 @@ test('a lock that is forced just after it jammed is mailed as forced too', async
     assert.deepEqual(subjects.sort(), ['Yard A: Gate is jammed', 'Yard A: Gate was forced']);
 });
 
+test('a repeat with another time in its message is not mailed again', async () => {
+    const site = await createSite(server);
+    const type = 'unexpectedDisarm';
+
+    await createAlert(server, site, { type, message: 'CCTV disarmed unexpectedly at 12:00' });
+    await createAlert(server, site, { type, message: 'CCTV disarmed unexpectedly at 12:01' });
+
+    assert.equal((await deliverMail(server)).length, 1);
+});
+
 test('a report that is delivered twice is pushed once', async () => {
     const site = await createSite(server);
     const sensor = await pairFloodSensor(site);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { MAX_UNACKNOWLEDGED_ALERTS } from '../../src/alerts/listAlerts.js';
 import { createAlert, readAlertList } from '../support/alerts.js';
 import { connectSocket } from '../support/connectSocket.js';
-import { createSite } from '../support/fixtures.js';
+import { createSite, createSiteWithLock } from '../support/fixtures.js';
 import { createSiteWithMember } from '../support/members.js';
 import { useTestServer } from '../support/testServer.js';
 
@@ -90,4 +90,20 @@ test('an acknowledgement covers earlier repeats and no later one', async () => {
 
     const { items, unacknowledgedCount } = await readAlertList(site.admin);
     assert.deepEqual([unacknowledgedCount, items[0].id], [1, laterAlert.id]);
+});
+
+test('acknowledging that a lock is jammed leaves open the alert that it was forced', async () => {
+    const { site, lock } = await createSiteWithLock(server);
+    await server.deviceNetwork.report(lock, 'open', { faultType: 'forced' });
+    await server.deviceNetwork.report(lock, 'open', { faultType: 'jammed' });
+    const [jammedAlert] = (await readAlertList(site.admin)).items;
+
+    await site.admin.post(`${site.path}/alerts/${jammedAlert.id}/acknowledgement`);
+
+    const { items } = await readAlertList(site.admin);
+    const openAlerts = items.filter(({ acknowledgedAt }) => acknowledgedAt === null);
+    assert.deepEqual(
+        openAlerts.map(({ message }) => message),
+        ['Gate was forced'],
+    );
 });

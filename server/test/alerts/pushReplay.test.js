@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { map } from 'lodash-es';
 import { MAX_MISSED_PUSH_COUNT } from '../../src/alerts/listMissedPushes.js';
@@ -50,11 +51,24 @@ test('an alert is not replayed to a non-member', async () => {
     assert.deepEqual(await readReplayedIds(await createUser(server), START_TIME), []);
 });
 
+test('repeats of one alert are replayed as the latest one', async () => {
+    const site = await createSite(server);
+    const floodAlert = await createAlert(server, site);
+    await createAlert(server, site, { type: 'entranceOpened' });
+    const latestOpening = await createAlert(server, site, { type: 'entranceOpened' });
+
+    assert.deepEqual(await readReplayedIds(site.admin, START_TIME), [
+        floodAlert.id,
+        latestOpening.id,
+    ]);
+});
+
 test('past the limit the newest alerts are replayed, oldest first', async () => {
     const site = await createSite(server);
     const alertIds = [];
     for (let index = 0; index <= MAX_MISSED_PUSH_COUNT; index += 1) {
-        alertIds.push((await createAlert(server, site)).id);
+        const device = { id: randomUUID() };
+        alertIds.push((await createAlert(server, site, { device })).id);
     }
 
     assert.deepEqual(await readReplayedIds(site.admin, START_TIME), alertIds.slice(1));

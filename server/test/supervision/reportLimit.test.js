@@ -85,6 +85,12 @@ test('the state from before the limit does not count while its request is unansw
     assert.equal((await readSite(site)).closedEntranceCount, 0);
 });
 
+test('a device is marked stale while its request is unanswered', async () => {
+    const { site, gate } = await createGateAfterLimit();
+
+    assert.equal((await readDevice(site, gate)).isStateStale, true);
+});
+
 test('an unanswered state request is repeated', async () => {
     const { gate } = await createGateAfterLimit();
     const requestCount = await countStateRequests(server, gate);

@@ -36,6 +36,7 @@ function seedAlert(
     return changeSite({ ...context, getNow }, site.id, async (transaction) => {
         const alert = await insertAlert(transaction.client, {
             ...fields,
+            kind: fields.type,
             siteId: site.id,
             deviceId: site.devices[deviceName].id,
             recipientLevels: getRecipientLevels(fields.type),
