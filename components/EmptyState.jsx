@@ -10,14 +10,14 @@ const RING = { outerPadding: 16, innerPadding: 28, iconSize: 46 };
 const COMPACT_RING = { outerPadding: 10, innerPadding: 16, iconSize: 32 };
 
 /** `children` hold the action that resolves the state. */
-export default function EmptyState({ icon, title, message, color = COLORS.actionText, children }) {
+export default function EmptyState({ icon, title, message, color, children }) {
     const { outerPadding, innerPadding, iconSize } = useIsCompact() ? COMPACT_RING : RING;
-    const ringColor = { backgroundColor: addAlpha(color, 0.06) };
+    const ringColor = { backgroundColor: addAlpha(color ?? COLORS.action, 0.08) };
     return (
         <View style={styles.container}>
             <View style={[styles.ring, ringColor, { padding: outerPadding }]}>
                 <View style={[styles.ring, ringColor, { padding: innerPadding }]}>
-                    <Icon name={icon} size={iconSize} color={color} />
+                    <Icon name={icon} size={iconSize} color={color ?? COLORS.actionText} />
                 </View>
             </View>
             <StyledText role="heading" variant="title" isCentered style={styles.title}>

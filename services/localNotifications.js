@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { describeAlertOrigin } from '../utils/alerts';
 
 const CHANNEL_ID = 'alerts';
 const FOREGROUND_BEHAVIOR = {
@@ -29,7 +30,12 @@ async function showAlert(alert) {
     if (!(await isPermissionGranted())) return false;
     await Notifications.scheduleNotificationAsync({
         identifier: alert.id,
-        content: { title: alert.siteName, body: alert.message, sound: true, data: { alert } },
+        content: {
+            title: describeAlertOrigin(alert, Date.now()),
+            body: alert.message,
+            sound: true,
+            data: { alert },
+        },
         trigger: { channelId: CHANNEL_ID },
     });
     return true;

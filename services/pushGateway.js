@@ -18,13 +18,13 @@ import { connectSocket } from './socket';
 export function createPushGateway(apiUrl, localNotifications) {
     const handlers = new Set();
     // A replay repeats the alerts that the previous connection delivered.
-    const receivedIds = new Set();
+    const receivedAlertIds = new Set();
     let connection;
     let alertsSince;
 
     async function handlePush(alert) {
-        if (receivedIds.has(alert.id)) return;
-        receivedIds.add(alert.id);
+        if (receivedAlertIds.has(alert.id)) return;
+        receivedAlertIds.add(alert.id);
         // After a failure, as after a denied permission, the app shows the alert itself.
         const isShown = await localNotifications.showAlert(alert).catch(() => false);
         handlers.forEach((handler) => handler(alert, isShown ? 'shown' : 'notShown'));
@@ -43,7 +43,7 @@ export function createPushGateway(apiUrl, localNotifications) {
         unregister() {
             connection?.close();
             alertsSince = undefined;
-            receivedIds.clear();
+            receivedAlertIds.clear();
             localNotifications.dismissAll();
         },
         onAlert(handler) {

@@ -51,24 +51,27 @@ export function formatPeriodBoundary(instant, timeZone, now) {
         : localInstant.format('ddd D MMM YYYY, HH:mm');
 }
 
-/** "Tue 12 Jan, 08:00 – 17:00", or with both dates if the period ends on another day. */
-export function formatPeriod({ validFrom, validTo }, timeZone, now) {
+/** The end has no date if it is on the day of the start. */
+function formatBoundaries({ validFrom, validTo }, timeZone, now) {
     const endText = moment.tz(validFrom, timeZone).isSame(validTo, 'day')
         ? formatTime(validTo, timeZone)
         : formatPeriodBoundary(validTo, timeZone, now);
-    return `${formatPeriodBoundary(validFrom, timeZone, now)} – ${endText}`;
+    return [formatPeriodBoundary(validFrom, timeZone, now), endText];
 }
 
-/** As `formatPeriod`, but it wraps only at the dash, and names a zone that is not the phone's. */
-export function formatZonedPeriod(period, timeZone, now) {
-    const boundaries = formatPeriod(period, timeZone, now).split(' – ').map(preventLineBreaks);
-    return joinParts(boundaries.join(' – '), formatForeignTimeZone(period.validFrom, timeZone));
+/** "Tue 12 Jan, 08:00 – 17:00". It wraps only at the dash, and names a zone that is not the phone's. */
+export function formatPeriod(period, timeZone, now) {
+    return joinParts(
+        formatBoundaries(period, timeZone, now).map(preventLineBreaks).join(' – '),
+        formatForeignTimeZone(period.validFrom, timeZone),
+    );
 }
 
 /** The recipient can be in any time zone, so the site's is always named. */
 export function formatShareText(accessCode, site, now) {
+    const periodText = formatBoundaries(accessCode, site.timeZone, now).join(' – ');
     return [
         `Your access code for ${accessCode.lockName} at ${site.name} is ${accessCode.code}.`,
-        `Valid ${formatPeriod(accessCode, site.timeZone, now)} (${formatTimeZone(site.timeZone)}).`,
+        `Valid ${periodText} (${formatTimeZone(site.timeZone)}).`,
     ].join('\n');
 }

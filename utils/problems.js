@@ -6,7 +6,7 @@ const ICON_BY_KIND = {
     flood: 'water-alert-outline',
     leftDisarmed: 'account-clock-outline',
     offline: 'wifi-off',
-    entranceLeftOpen: 'door-open',
+    entranceLeftOpen: 'unlock',
     lockJammed: 'lock-alert-outline',
     lowBattery: 'battery-alert-variant-outline',
     clockDrift: 'clock-alert-outline',

@@ -3,8 +3,6 @@ import { useSelector } from 'react-redux';
 import { useSiteDevices } from '../../hooks/useSiteDevices';
 import { selectAreDevicesLoaded } from '../../store/devices/slice';
 import { isLock } from '../../utils/devices';
-import { joinParts } from '../../utils/text';
-import { formatTimeZone } from '../../utils/time';
 import DevicePlaceholder from '../Devices/DevicePlaceholder';
 import Sheet from '../Sheet';
 import EmptyLocks from './EmptyLocks';
@@ -33,12 +31,7 @@ export default function GenerateCodeSheet({ visible, site, onClose }) {
 
     return (
         <>
-            <Sheet
-                visible={visible}
-                title="Generate code"
-                subtitle={joinParts(site.name, formatTimeZone(site.timeZone))}
-                onClose={onClose}
-            >
+            <Sheet visible={visible} title="Generate code" subtitle={site.name} onClose={onClose}>
                 <GeneratorContent site={site} onGenerated={handleGenerated} onClose={onClose} />
             </Sheet>
             {accessCode && (

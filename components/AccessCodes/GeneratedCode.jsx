@@ -8,7 +8,7 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { errorToastShown } from '../../store/toast/slice';
-import { formatShareText, formatZonedPeriod } from '../../utils/accessCodes';
+import { formatPeriod, formatShareText } from '../../utils/accessCodes';
 import { getTintedSurface } from '../../utils/colors';
 import Button from '../Button';
 import Card from '../Card';
@@ -53,7 +53,7 @@ export default function GeneratedCode({ site, accessCode, onExport }) {
                     {code.slice(0, 4)} {code.slice(4)}
                 </StyledText>
                 <StyledText variant="caption" color={COLORS.secondaryText} isCentered>
-                    {formatZonedPeriod(accessCode, site.timeZone, now)}
+                    {formatPeriod(accessCode, site.timeZone, now)}
                 </StyledText>
             </Card>
             <InlineMessage icon="eye-off">

@@ -9,12 +9,10 @@ import DateTimeField from '../DateTimeField';
 import FieldError from '../FieldError';
 import SectionLabel from '../SectionLabel';
 
-const PRESET_OPTIONS = Object.entries(VALIDITY_PRESETS).map(([value, { label }]) => ({
-    value,
-    label,
-}));
-// Omitted where it would wrap, since picking a time has the same effect.
-const CUSTOM_OPTION = { value: 'custom', label: 'Custom' };
+const PRESET_OPTIONS = [
+    ...Object.entries(VALIDITY_PRESETS).map(([value, { label }]) => ({ value, label })),
+    { value: 'custom', label: 'Custom' },
+];
 
 function BoundaryField({ value, timeZone, now, ...fieldProps }) {
     return (
@@ -49,7 +47,7 @@ export default function ValidityField({ preset, period, errorMessage, timeZone, 
             </SectionLabel>
             <ChipGroup
                 label="Valid"
-                options={isCompact ? PRESET_OPTIONS : [...PRESET_OPTIONS, CUSTOM_OPTION]}
+                options={PRESET_OPTIONS}
                 value={preset}
                 onChange={handlePresetChange}
             />

@@ -5,8 +5,9 @@ import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS } from '../../constants/colors';
 import { RADII } from '../../constants/layout';
+import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { getAlertAppearance } from '../../utils/alerts';
+import { describeAlertOrigin, getAlertAppearance } from '../../utils/alerts';
 import IconButton from '../IconButton';
 import Row from '../Row';
 
@@ -18,6 +19,7 @@ const openSite = ({ siteId }) => router.navigate(`/sites/${siteId}`);
 export default function AlertBanner() {
     const { pushGateway } = useServices();
     const { top } = useSafeAreaInsets();
+    const now = useNow();
     const [alert, setAlert] = useState(null);
 
     useEffect(
@@ -56,7 +58,7 @@ export default function AlertBanner() {
                     icon={icon}
                     iconColor={color}
                     title={alert.message}
-                    subtitle={alert.siteName}
+                    subtitle={describeAlertOrigin(alert, now)}
                     trailing={false}
                     onPress={handlePress}
                 />

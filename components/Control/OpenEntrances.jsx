@@ -21,7 +21,7 @@ export default function OpenEntrances({ site }) {
     if (entrances.length === 0) return null;
 
     return (
-        <InlineMessage icon="door-open" color={resolveStateColor('open', site.invertColours)}>
+        <InlineMessage icon="unlock" color={resolveStateColor('open', site.invertColours)}>
             {describeOpenEntrances(entrances.map(({ name }) => name))}
         </InlineMessage>
     );

@@ -30,8 +30,9 @@ export default function DeviceNote({ device, isCentered = false }) {
 
     const warning = failureMessage ?? getWarning(device);
     if (!warning) return null;
+    const color = device.faultType === 'forced' ? COLORS.error : COLORS.warning;
     return (
-        <StyledText variant="small" color={COLORS.warning} isCentered={isCentered}>
+        <StyledText variant="small" color={color} isCentered={isCentered}>
             {warning}
         </StyledText>
     );

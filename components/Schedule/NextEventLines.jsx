@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { COLORS } from '../../constants/colors';
 import { ACTIONS } from '../../constants/devices';
+import { useLineSeparator } from '../../hooks/useLineSeparator';
 import { useNow } from '../../hooks/useNow';
 import { selectIsOnline } from '../../store/connection/slice';
 import { formatOccurrenceTime, listOverrides } from '../../utils/schedule';
@@ -31,6 +32,7 @@ export default function NextEventLines({ site }) {
     const { nextEvent, timeZone, permissions } = site;
     const isOnline = useSelector(selectIsOnline);
     const now = useNow();
+    const separator = useLineSeparator();
     const [isAmending, setIsAmending] = useState(false);
     const amendButton = { label: 'Amend', disabled: !isOnline, onPress: () => setIsAmending(true) };
     const setUpButton = {
@@ -51,7 +53,7 @@ export default function NextEventLines({ site }) {
                     <StyledText variant="captionStrong">
                         {ACTIONS[nextEvent.action].label}
                     </StyledText>
-                    {` · ${formatOccurrenceTime(nextEvent.at, timeZone, now)}`}
+                    {separator + formatOccurrenceTime(nextEvent.at, timeZone, now)}
                 </ScheduleLine>
             ) : (
                 <ScheduleLine icon="clock" buttonProps={permissions.canEditSchedule && setUpButton}>

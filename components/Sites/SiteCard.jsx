@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { selectSite } from '../../store/sites/slice';
 import { addAlpha } from '../../utils/colors';
 import { getCctvAppearance } from '../../utils/devices';
+import { getProblemAppearance } from '../../utils/problems';
 import { capitalize } from '../../utils/text';
 import { formatAge } from '../../utils/time';
 import Badge from '../Badge';
@@ -16,6 +17,10 @@ import IconBadge from '../IconBadge';
 import StyledText from '../StyledText';
 import EntranceSummary from './EntranceSummary';
 import ProblemSummary from './ProblemSummary';
+
+function getProblemBorder([mostUrgentProblem]) {
+    return { borderColor: addAlpha(getProblemAppearance(mostUrgentProblem.kind).color, 0.4) };
+}
 
 function SiteCard({ siteId }) {
     const site = useSelector((state) => selectSite(state, siteId));
@@ -28,7 +33,7 @@ function SiteCard({ siteId }) {
     return (
         <Card
             onPress={() => router.push(`/sites/${siteId}`)}
-            style={[styles.card, hasProblem && styles.problemCard]}
+            style={[styles.card, hasProblem && getProblemBorder(site.problems)]}
         >
             <View style={styles.row}>
                 {!isCompact && <IconBadge icon={icon} color={color} />}
@@ -56,7 +61,6 @@ export default memo(SiteCard);
 
 const styles = StyleSheet.create({
     card: { gap: 12 },
-    problemCard: { borderColor: addAlpha(COLORS.warning, 0.4) },
     row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     // The badge wraps below a name that needs the whole width.
     title: {

@@ -16,15 +16,18 @@ import SiteSummary from './SiteSummary';
 
 const MAX_UNSEARCHABLE_SITE_COUNT = 8;
 
+const createSiteItem = (siteId) => ({ key: siteId, siteId });
+
 function listSectionItems(title, siteIds) {
     if (siteIds.length === 0) return [];
-    return [{ key: title, title }, ...siteIds.map((siteId) => ({ key: siteId, siteId }))];
+    return [{ key: title, title }, ...siteIds.map(createSiteItem)];
 }
 
 function listItems({ problemSiteIds, otherSiteIds }) {
+    if (problemSiteIds.length === 0) return otherSiteIds.map(createSiteItem);
     return [
         ...listSectionItems('Needs attention', problemSiteIds),
-        ...listSectionItems(problemSiteIds.length > 0 ? 'Other sites' : 'Sites', otherSiteIds),
+        ...listSectionItems('Other sites', otherSiteIds),
     ];
 }
 

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { createLocalNotifications } from '../../services/localNotifications';
 import { createPushGateway } from '../../services/pushGateway';
+import { MINUTE_MS } from '../../utils/time';
 import { buildAlert } from '../support/alertRecords';
 import { addCleanupCallback } from '../support/cleanup';
 import { startFakeBackend } from '../support/fakeBackend';
@@ -50,6 +51,18 @@ test('only a pushed alert becomes a notification', async () => {
     await waitFor(() => expect(handler.mock.calls).toEqual([[alert, 'shown']]));
     expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
         [{ content: { title: 'Yard A', body: alert.message, data: { alert } } }],
+    ]);
+});
+
+test('the notification of a late alert says how old it is', async () => {
+    const { realtime, handler } = await registerGateway();
+    const createdAt = new Date(Date.now() - 5 * MINUTE_MS).toISOString();
+
+    realtime.emit('alert:push', { ...alert, createdAt });
+
+    await waitFor(() => expect(handler).toHaveBeenCalled());
+    expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+        [{ content: { title: 'Yard A · 5 min ago' } }],
     ]);
 });
 

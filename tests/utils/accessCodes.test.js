@@ -48,7 +48,9 @@ test('moving the start leaves an end that was already before it', () => {
 test("a period that crosses the site's midnight names both days", () => {
     const period = createPeriod('2027-04-01T14:00Z', '2027-04-01T16:00Z');
 
-    expect(formatPeriod(period, 'Asia/Tokyo', NOW)).toBe('Thu 1 Apr, 23:00 – Fri 2 Apr, 01:00');
+    expect(formatPeriod(period, 'Asia/Tokyo', NOW)).toMatch(
+        /^Thu\s1\sApr,\s23:00 – Fri\s2\sApr,\s01:00 · Tokyo time$/,
+    );
 });
 
 test('the feed names a rejected code and the reason', () => {
