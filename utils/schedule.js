@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 import { ACTIONS } from '../constants/devices';
 import { resolveStateColor } from './colors';
 import { getDeviceIcon } from './devices';
-import { joinParts, preventLineBreaks } from './text';
+import { joinParts } from './text';
 import { formatForeignTimeZone } from './time';
 
 /** ISO weekdays: Monday is 1. */
@@ -30,7 +30,7 @@ export function formatOccurrenceTime(instant, timeZone, now) {
     const localInstant = moment.tz(instant, timeZone);
     const isWithinWeek = localInstant.isBefore(moment.tz(now, timeZone).add(1, 'week'), 'day');
     return joinParts(
-        preventLineBreaks(localInstant.format(isWithinWeek ? 'dddd HH:mm' : 'ddd D MMM, HH:mm')),
+        localInstant.format(isWithinWeek ? 'dddd HH:mm' : 'dddd D MMM, HH:mm'),
         formatForeignTimeZone(instant, timeZone),
     );
 }
